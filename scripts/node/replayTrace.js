@@ -1,0 +1,56 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { catchUp, readProgress } from '../../services/catchUp.js';
+import { OWN_PACKAGE } from '../../services/ownPackage.js';
+import { createScrollSource } from '../../services/scrollSource.js';
+import { createDatabase } from '../../storage/database.js';
+import { readDailyAppTotals, readLifetime, readStoredDays } from '../../storage/reports.js';
+import { sqliteFile } from './sqlite.js';
+import { createTraceRecorder } from './traceRecorder.js';
+
+const ALL_DATES = ['0000-01-01', '9999-12-31'];
+
+/** Everything stored, as `npm run replay` prints it. */
+export async function readTotals(db) {
+  return {
+    allTimeMm: (await readLifetime(db)).allTimeMm,
+    skippedLines: (await readProgress(db)).skippedLines ?? 0,
+    days: await readStoredDays(db, ...ALL_DATES),
+    apps: await readDailyAppTotals(db, ...ALL_DATES),
+  };
+}
+
+async function replayInto(database, path, settings, batch) {
+  const recorder = createTraceRecorder(path);
+  const ignoredPackages = [OWN_PACKAGE, ...settings.excludedPackages];
+  // The file is thrown away, so there is no need to wait for the disk.
+  await database.use((db) => db.execAsync('PRAGMA synchronous = OFF'));
+
+  for (const _ of recorder.play(batch)) {
+    // Made afresh for each batch, so that only the database links one to the next.
+    let latestTs = 0;
+    const source = createScrollSource(recorder, { ignoredPackages });
+    source.onEvent((event) => (latestTs = event.ts));
+    source.start();
+    await catchUp({ source, database, clock: { now: () => latestTs } }, settings);
+  }
+
+  const { checkpoint, skippedLines } = await database.use(readProgress);
+  if (skippedLines > 0 && !checkpoint.hasContext) {
+    throw new Error('it has no context record; a trace is UTF-8 JSON Lines that begins with one');
+  }
+  return database.use(readTotals);
+}
+
+/** Runs a trace through the app's catch-up into a temporary database, and returns the totals. */
+export async function replayTrace(path, settings, batch) {
+  const folder = mkdtempSync(join(tmpdir(), 'scroll-replay-'));
+  const database = createDatabase(sqliteFile(join(folder, 'replay.db')));
+  try {
+    return await replayInto(database, path, settings, batch);
+  } finally {
+    await database.close();
+    rmSync(folder, { recursive: true });
+  }
+}

@@ -1,0 +1,80 @@
+export const MAX_LINE_LENGTH = 4096;
+
+const YEAR_9000 = Date.UTC(9000, 0);
+const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+
+const { isFinite } = Number;
+const isName = (value) => typeof value === 'string' && value !== '';
+const isSize = (value) => isFinite(value) && value >= 1 && value <= 100_000;
+
+function scrollRecord(raw) {
+  const record = {
+    type: 'scroll',
+    ts: raw.ts,
+    packageName: raw.packageName,
+    className: raw.className ?? null,
+    deltaX: raw.deltaX ?? -1,
+    deltaY: raw.deltaY ?? -1,
+    scrollX: raw.scrollX ?? 0,
+    scrollY: raw.scrollY ?? 0,
+    maxScrollX: raw.maxScrollX ?? 0,
+    maxScrollY: raw.maxScrollY ?? 0,
+    fromIndex: raw.fromIndex ?? -1,
+    toIndex: raw.toIndex ?? -1,
+    itemCount: raw.itemCount ?? -1,
+  };
+  const sound =
+    isName(record.packageName) &&
+    (record.className === null || typeof record.className === 'string') &&
+    isFinite(record.deltaX) &&
+    isFinite(record.deltaY) &&
+    isFinite(record.scrollX) &&
+    isFinite(record.scrollY) &&
+    isFinite(record.maxScrollX) &&
+    isFinite(record.maxScrollY) &&
+    isFinite(record.fromIndex) &&
+    isFinite(record.toIndex) &&
+    isFinite(record.itemCount);
+  return sound ? record : null;
+}
+
+function contextRecord({ ts, utcOffsetMinutes, xdpi, ydpi, densityDpi, width, height }) {
+  const sound =
+    isFinite(utcOffsetMinutes) &&
+    Math.abs(utcOffsetMinutes) <= MAX_UTC_OFFSET_MINUTES &&
+    [densityDpi, width, height].every(isSize);
+  if (!sound) return null;
+  // A phone that misreports its physical density can still be measured from densityDpi.
+  [xdpi, ydpi] = [xdpi, ydpi].map((dpi) => (isFinite(dpi) ? dpi : 0));
+  return { type: 'context', ts, utcOffsetMinutes, xdpi, ydpi, densityDpi, width, height };
+}
+
+/** One journal line as a record with its unset fields filled in, or null if the line is damaged. */
+export function parseRecord(line) {
+  if (line.length > MAX_LINE_LENGTH) return null;
+  let raw;
+  try {
+    raw = JSON.parse(line);
+  } catch {
+    return null;
+  }
+  const ts = raw?.ts;
+  if (typeof ts !== 'number' || ts < 0 || ts >= YEAR_9000) return null;
+
+  switch (raw.type) {
+    case 'scroll':
+      return scrollRecord(raw);
+    case 'text':
+      return isName(raw.packageName) ? { type: 'text', ts, packageName: raw.packageName } : null;
+    case 'context':
+      return contextRecord(raw);
+    case 'screen':
+      return typeof raw.on === 'boolean' ? { type: 'screen', ts, on: raw.on } : null;
+    case 'start':
+      return { type: 'start', ts, screenOn: raw.screenOn !== false };
+    case 'unlock':
+      return { type: 'unlock', ts };
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,51 @@
+import { UTCDate } from '@date-fns/utc';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { format } from 'date-fns/format';
+
+/*
+ * "Wall time" is an instant shifted by its UTC offset, so that reading it as UTC gives what the
+ * phone's clock showed. A "day" counts wall days since 1970, and a "date" is 'YYYY-MM-DD'.
+ */
+
+export const wallTime = (ts, utcOffsetMinutes) => ts + utcOffsetMinutes * millisecondsInMinute;
+
+export const wallTimeOn = (clock, ts = clock.now()) => wallTime(ts, clock.utcOffsetMinutes(ts));
+
+export const dayAt = (wall) => Math.floor(wall / millisecondsInDay);
+
+export const dateOfDay = (day) => new Date(day * millisecondsInDay).toISOString().slice(0, 10);
+
+export const dayOfDate = (date) => dayAt(Date.parse(date));
+
+export const dateAt = (wall) => dateOfDay(dayAt(wall));
+
+export const timeOfDayAt = (wall) => format(new UTCDate(wall), 'HH:mm');
+
+export const shiftDate = (date, days) => dateOfDay(dayOfDate(date) + days);
+
+export const formatDate = (date, pattern) => format(new UTCDate(date), pattern);
+
+/** Every date from `from` to `to`, both included. */
+export function datesBetween(from, to) {
+  const first = dayOfDate(from);
+  return Array.from({ length: dayOfDate(to) - first + 1 }, (_, index) => dateOfDay(first + index));
+}
+
+/** Minutes since midnight of an 'HH:mm' time. */
+export function minutesOf(time) {
+  const [hours, minutes] = time.split(':').map(Number);
+  return hours * 60 + minutes;
+}
+
+/** The last day on which the clock has reached `time` ('HH:mm'), as of `wall`. */
+export const lastDayReaching = (time, wall) => dayAt(wall - minutesOf(time) * millisecondsInMinute);
+
+/** The next instant at which `clock` reaches `time`, or the first after it if that time is skipped. */
+export function nextInstantAt(time, clock, now) {
+  const day = lastDayReaching(time, wallTimeOn(clock, now)) + 1;
+  const wall = day * millisecondsInDay + minutesOf(time) * millisecondsInMinute;
+  const candidates = [now, wall + millisecondsInDay].map(
+    (ts) => wall - clock.utcOffsetMinutes(ts) * millisecondsInMinute,
+  );
+  return Math.min(...candidates.filter((ts) => ts > now && wallTimeOn(clock, ts) >= wall));
+}
