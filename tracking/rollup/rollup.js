@@ -5,7 +5,7 @@ import { BURST_GAP_MS, followSpans, SESSION_GAP_MS, splitByTime } from './spans.
 import { followWake } from './wake.js';
 
 /** A stretch is nearly unbroken scrolling in any apps: long enough a pause to watch one clip. */
-const STRETCH_GAP_MS = 90_000;
+export const STRETCH_GAP_MS = 90_000;
 
 /**
  * Turns one batch of measured events into rows and additions to the totals. `saved` is the `state`
