@@ -1,62 +1,59 @@
-import { describeScreen } from './screen.js';
+import { isBanner } from './banner.js';
+import { clipName, forgetViews, recallApp } from './memory.js';
+import { readMove } from './readers/index.js';
+import { changesLayout, describeScreen } from './screen.js';
+import { isEcho } from './twins.js';
 
-const MAX_VIEWS = 64;
+/** Raise this when the saved shape changes: an older state then costs only its baselines. */
+const STATE_VERSION = 1;
 
-/** Turns scroll records into distance. `saved` is what an earlier `save()` returned. */
+const copy = (value) => JSON.parse(JSON.stringify(value));
+
+function openState(saved) {
+  if (saved?.version === STATE_VERSION) return copy(saved);
+  return { version: STATE_VERSION, display: saved?.display ?? null, apps: [] };
+}
+
+/**
+ * Turns scroll records into distance.
+ *
+ * @param saved What an earlier `save()` returned, or undefined to start afresh.
+ */
 export function createMeter(saved) {
-  const state = saved ?? { display: null, views: [] };
+  const state = openState(saved);
   let screen = state.display && describeScreen(state.display);
 
-  function event({ ts, packageName }, x, y, estimated) {
-    if (x + y === 0 || Math.hypot(x, y) > screen.jumpPx) return null;
+  function setDisplay({ xdpi, ydpi, densityDpi, width, height }) {
+    const display = { xdpi, ydpi, densityDpi, width, height };
+    if (state.display && changesLayout(state.display, display)) forgetViews(state.apps);
+    state.display = display;
+    screen = describeScreen(display);
+  }
+
+  /** Returns the measured event, or null when the record counts nothing. */
+  function measure(record) {
+    const { ts, packageName } = record;
+    const app = recallApp(state.apps, packageName);
+    const className = clipName(record.className);
+    const move = readMove(record, className, app, screen);
+    if (move === null) return null;
+
+    const x = Math.abs(move.x);
+    const y = Math.abs(move.y);
+    const deltaPx = Math.round(x + y);
+    if (deltaPx === 0 || x * x + y * y > screen.jumpPx * screen.jumpPx) return null;
+    if (isEcho(app, className, ts, move)) return null;
+    if (x > y && isBanner(app, className, ts, move.x)) return null;
     return {
       type: 'scroll',
       ts,
       packageName,
-      deltaPx: Math.max(1, Math.round(x + y)),
+      deltaPx,
       axis: x > y ? 'x' : 'y',
       distanceMm: x * screen.mmPerPxX + y * screen.mmPerPxY,
-      estimated,
+      estimated: move.estimated,
     };
   }
 
-  function findView(packageName, kind) {
-    return state.views.find((view) => view.packageName === packageName && view.kind === kind);
-  }
-
-  function moveView(packageName, kind, position) {
-    const view = findView(packageName, kind);
-    if (!view) {
-      state.views = [{ packageName, kind, position }, ...state.views].slice(0, MAX_VIEWS);
-      return 0;
-    }
-    const step = Math.abs(position - view.position);
-    view.position = position;
-    return step;
-  }
-
-  return {
-    setDisplay({ xdpi, ydpi, densityDpi, width, height }) {
-      state.display = { xdpi, ydpi, densityDpi, width, height };
-      screen = describeScreen(state.display);
-    },
-    restart() {
-      state.views = [];
-    },
-    measure(record) {
-      const { packageName: name, deltaX, deltaY } = record;
-      if (deltaX !== -1 || deltaY !== -1) {
-        moveView(name, 'delta', 0);
-        return event(record, Math.abs(deltaX), Math.abs(deltaY), false);
-      }
-      if (findView(name, 'delta')) return null;
-      if (record.maxScrollY > 0)
-        return event(record, 0, moveView(name, 'y', record.scrollY), false);
-      if (record.maxScrollX > 0)
-        return event(record, moveView(name, 'x', record.scrollX), 0, false);
-      if (findView(name, 'x') || findView(name, 'y')) return null;
-      return event(record, 0, screen.height / 2, true);
-    },
-    save: () => JSON.parse(JSON.stringify(state)),
-  };
+  return { setDisplay, measure, restart: () => forgetViews(state.apps), save: () => copy(state) };
 }

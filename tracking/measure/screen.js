@@ -2,19 +2,32 @@ const MM_PER_INCH = 25.4;
 const BASELINE_DPI = 160;
 const JUMP_DIAGONALS = 4;
 
+export const clamp = (value, low, high) => (value < low ? low : value > high ? high : value);
+
 /** Some phones report a made-up physical density. The density bucket is then the better guess. */
 function trustedDpi(dpi, densityDpi) {
   return dpi >= 0.6 * densityDpi && dpi <= 1.5 * densityDpi ? dpi : densityDpi;
 }
 
-/** The sizes that measuring needs, worked out once per display. */
-export function describeScreen({ xdpi, ydpi, densityDpi, width, height }) {
+/** The sizes that measuring needs. The clamps keep an absurd display from overflowing any sum. */
+export function describeScreen(display) {
+  const densityDpi = clamp(display.densityDpi, 1, 1e5);
+  const width = clamp(display.width, 1, 1e6);
+  const height = clamp(display.height, 1, 1e6);
   return {
-    width,
-    height,
-    mmPerPxX: MM_PER_INCH / trustedDpi(xdpi, densityDpi),
-    mmPerPxY: MM_PER_INCH / trustedDpi(ydpi, densityDpi),
+    size: { x: width, y: height },
+    mmPerPxX: MM_PER_INCH / trustedDpi(display.xdpi, densityDpi),
+    mmPerPxY: MM_PER_INCH / trustedDpi(display.ydpi, densityDpi),
     pxPerDp: densityDpi / BASELINE_DPI,
     jumpPx: JUMP_DIAGONALS * Math.hypot(width, height),
   };
+}
+
+/** After a rotation, fold or change of display size, every app lays itself out anew. */
+export function changesLayout(before, after) {
+  return (
+    before.width !== after.width ||
+    before.height !== after.height ||
+    before.densityDpi !== after.densityDpi
+  );
 }

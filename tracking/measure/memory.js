@@ -1,0 +1,79 @@
+// What is remembered about each app and its views: plain JSON, most recently used first.
+
+const MAX_APPS = 48;
+const MAX_VIEWS_PER_APP = 10;
+const MAX_VIEWS = 40;
+const MAX_NAME_LENGTH = 160;
+
+export const clipName = (name) =>
+  name !== null && name.length > MAX_NAME_LENGTH ? name.slice(-MAX_NAME_LENGTH) : name;
+
+export function moveToFront(list, item) {
+  if (list[0] !== item) {
+    list.splice(list.indexOf(item), 1);
+    list.unshift(item);
+  }
+  return item;
+}
+
+export function addToFront(list, item, limit) {
+  list.unshift(item);
+  if (list.length > limit) list.pop();
+  return item;
+}
+
+/** Views go to the apps that were used last. */
+function rationViews(apps) {
+  let room = MAX_VIEWS - MAX_VIEWS_PER_APP;
+  for (let i = 1; i < apps.length; i += 1) {
+    const { views } = apps[i];
+    if (views.length > room) views.length = room;
+    room -= views.length;
+  }
+}
+
+export function recallApp(apps, packageName) {
+  const name = clipName(packageName);
+  if (apps.length > 0 && apps[0].name === name) return apps[0];
+  const known = apps.find((app) => app.name === name);
+  if (known) moveToFront(apps, known);
+  else addToFront(apps, newApp(name), MAX_APPS);
+  rationViews(apps);
+  return apps[0];
+}
+
+function newApp(name) {
+  return { name, givesNumbers: false, deltaSources: [], advance: null, lastMove: null, views: [] };
+}
+
+/** Every view has a `kind` (the piece that owns it), a `className` and an `axis`. */
+export const addView = (app, view) => addToFront(app.views, view, MAX_VIEWS_PER_APP);
+
+export const isViewOf = (view, kind, className, axis) =>
+  view.kind === kind && view.className === className && view.axis === axis;
+
+export function latestView(app, kind, className, axis) {
+  const { views } = app;
+  for (let i = 0; i < views.length; i += 1) {
+    if (isViewOf(views[i], kind, className, axis)) return views[i];
+  }
+  return null;
+}
+
+/** The view that was last seen closest to `position`, among those with this `range` if given. */
+export function nearestView(app, kind, className, axis, position, range) {
+  let nearest = null;
+  for (const view of app.views) {
+    if (!isViewOf(view, kind, className, axis)) continue;
+    if (range !== undefined && view.range !== range) continue;
+    if (!nearest || Math.abs(view.position - position) < Math.abs(nearest.position - position)) {
+      nearest = view;
+    }
+  }
+  return nearest;
+}
+
+/** Drops every baseline. What each app is known to report still holds. */
+export function forgetViews(apps) {
+  for (const app of apps) Object.assign(app, { advance: null, lastMove: null, views: [] });
+}

@@ -1,0 +1,22 @@
+// ScrollView, RecyclerView, ViewPager, Chromium and React Native: exact steps in pixels.
+import { lessAdvance, noteDelta } from '../twins.js';
+import { hasDelta, hasIndex, hasZeroDelta, isLazyPosition } from './fields.js';
+
+/** A delta beside a lazy list's made-up position is in the same made-up units. */
+const isLazyDelta = (record) =>
+  record.className === 'android.view.View' &&
+  (isLazyPosition(record.scrollY, record.maxScrollY) ||
+    isLazyPosition(record.scrollX, record.maxScrollX));
+
+export const deltas = {
+  accepts(record) {
+    if (hasZeroDelta(record)) return !hasIndex(record);
+    return hasDelta(record) && !isLazyDelta(record);
+  },
+
+  read({ ts, deltaX, deltaY }, className, app) {
+    if (deltaX === 0 && deltaY === 0) return null;
+    noteDelta(app, className, ts, deltaY !== 0);
+    return lessAdvance(app, className, ts, deltaX, deltaY);
+  },
+};

@@ -1,0 +1,107 @@
+// ListView, GridView and very old RecyclerViews: only the first and last visible index.
+import { addView, latestView, moveToFront, nearestView } from '../memory.js';
+import { estimated } from '../move.js';
+import { newRowGauge, observeRows, priceItems, screensMoved } from '../rowGauge.js';
+import { isSameGesture } from '../timing.js';
+import { activeDeltaSource, hasGivenDeltas } from '../twins.js';
+import { hasIndex, hasZeroDelta } from './fields.js';
+
+const KIND = 'index';
+/** A zero delta may be a layout pass, so such a list counts only after this many steady steps. */
+const STEADY_STEPS = 3;
+/** In screens: the largest steady step, and the largest step that is still the same list. */
+const STEADY_SCREENS = 1;
+const REACH_SCREENS = 4;
+
+function findView({ ts, fromIndex, itemCount }, className, app, axis) {
+  const known = nearestView(app, KIND, className, axis, fromIndex, itemCount);
+  if (known) {
+    const screens = screensMoved(known.gauge, fromIndex - known.position);
+    const isBackAtTop = fromIndex === 0 && screens > 1 && !isSameGesture(known.ts, ts);
+    return screens <= REACH_SCREENS && !isBackAtTop ? known : null;
+  }
+  const latest = latestView(app, KIND, className, axis);
+  const hasGrown = latest !== null && itemCount > latest.range;
+  return hasGrown && screensMoved(latest.gauge, fromIndex - latest.position) <= 1 ? latest : null;
+}
+
+/** Rows that arrive above the screen shift the indices, though nothing scrolls. */
+const isInsertion = (view, { ts, fromIndex, itemCount }) =>
+  itemCount !== view.range &&
+  (!isSameGesture(view.ts, ts) || fromIndex - view.position === itemCount - view.range);
+
+/** Holds steps back until enough of them agree, then lets them all count. */
+function onceSteady(view, items) {
+  if (view.steadySteps >= STEADY_STEPS) return items;
+  const isSmall = screensMoved(view.gauge, items) <= STEADY_SCREENS;
+  if (!isSmall || items * view.heldItems < 0) distrust(view);
+  if (!isSmall) return 0;
+  view.steadySteps += 1;
+  view.heldItems += items;
+  return view.steadySteps >= STEADY_STEPS ? view.heldItems : 0;
+}
+
+function distrust(view) {
+  view.steadySteps = 0;
+  view.heldItems = 0;
+}
+
+/** A pager's inner list repeats, as indices, what the pager reports as deltas. */
+function isTwin(record, app) {
+  const source = activeDeltaSource(app, record.ts);
+  return source !== null && (source.isVertical || hasZeroDelta(record));
+}
+
+function newView({ ts, fromIndex, itemCount }, className, axis, lastIndex) {
+  const place = { ts, position: fromIndex, lastIndex, range: itemCount };
+  const gauge = newRowGauge(fromIndex, lastIndex);
+  return { kind: KIND, className, axis, ...place, steadySteps: 0, heldItems: 0, gauge };
+}
+
+/** Both edges of the screen pass rows, so their mean moves in half rows. */
+function itemsMoved(view, fromIndex, lastIndex) {
+  const first = fromIndex - view.position;
+  const last = lastIndex === null || view.lastIndex === null ? first : lastIndex - view.lastIndex;
+  // One edge that leaps alone is the list being resized, as by a keyboard.
+  const isResize = Math.abs(last - first) > 3 * view.gauge.columns;
+  return isResize ? first : (first + last) / 2;
+}
+
+/**
+ * The signed step in pixels that a change of indices stands for.
+ *
+ * @param knownRowPx The row height, where the caller has a better source than the visible count.
+ */
+export function stepByIndex(record, className, app, screen, axis, knownRowPx) {
+  const { ts, fromIndex, toIndex, itemCount } = record;
+  const lastIndex = toIndex >= fromIndex && toIndex - fromIndex < 1000 ? toIndex : null;
+  const view = findView(record, className, app, axis);
+  if (view === null) {
+    addView(app, newView(record, className, axis, lastIndex));
+    return 0;
+  }
+  moveToFront(app.views, view);
+  let items = isInsertion(view, record) ? 0 : itemsMoved(view, fromIndex, lastIndex);
+  observeRows(view.gauge, fromIndex, lastIndex, itemCount, ts - view.ts);
+  view.ts = ts;
+  view.position = fromIndex;
+  view.lastIndex = lastIndex;
+  view.range = itemCount;
+
+  if (isTwin(record, app)) {
+    distrust(view);
+    return 0;
+  }
+  if (items !== 0 && hasZeroDelta(record)) items = onceSteady(view, items);
+  if (items === 0) return 0;
+  return knownRowPx ? items * knownRowPx : priceItems(view.gauge, items, screen, axis);
+}
+
+export const indices = {
+  accepts: hasIndex,
+
+  read(record, className, app, screen) {
+    if (hasGivenDeltas(app, className)) return null;
+    return estimated('y', stepByIndex(record, className, app, screen, 'y'));
+  },
+};

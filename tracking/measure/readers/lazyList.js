@@ -1,0 +1,62 @@
+// Compose lazy lists, rows and grids: a made-up position, 500 × first index + pixels into that row.
+import { followList, newList } from '../lazy/list.js';
+import { addView, latestView, moveToFront, nearestView } from '../memory.js';
+import { estimated } from '../move.js';
+import { isSameGesture } from '../timing.js';
+import { hasZeroDelta, isLazyPosition, isPosition } from './fields.js';
+import { hasRange } from './positions.js';
+
+const KIND = 'lazy';
+/** In made-up units: the largest step within a gesture (120 items), and a list's very top. */
+const GESTURE_REACH = 60000;
+const TOP = 250;
+/** The first step of a gesture is small, but may pass a tall row or a grid's row of items. */
+const PAUSE_REACH = 3000;
+
+/** At its end a lazy list, like any other view, has its position equal to its range. */
+function isLazyAlong(app, className, axis, position, range) {
+  if (isLazyPosition(position, range)) {
+    return app.views[0]?.kind === KIND || !hasRange(app, className, axis, range);
+  }
+  if (position !== range || !isPosition(position, range)) return false;
+  return latestView(app, KIND, className, axis) !== null && !hasRange(app, className, axis, range);
+}
+
+function lazyAxis(record, className, app) {
+  if (isLazyAlong(app, className, 'y', record.scrollY, record.maxScrollY)) return 'y';
+  return isLazyAlong(app, className, 'x', record.scrollX, record.maxScrollX) ? 'x' : null;
+}
+
+function findView(app, className, axis, position, ts) {
+  const latest = latestView(app, KIND, className, axis);
+  if (latest === null) return null;
+  if (isSameGesture(latest.ts, ts) && Math.abs(position - latest.position) <= GESTURE_REACH) {
+    return latest;
+  }
+  const nearest = nearestView(app, KIND, className, axis, position);
+  const step = position - nearest.position;
+  const isBackAtTop = position < TOP && step < -2 * TOP && !isSameGesture(nearest.ts, ts);
+  return Math.abs(step) <= PAUSE_REACH && !isBackAtTop ? nearest : null;
+}
+
+export const lazyList = {
+  accepts: (record, className, app) =>
+    !hasZeroDelta(record) && lazyAxis(record, className, app) !== null,
+
+  read(record, className, app, screen) {
+    const { ts } = record;
+    const axis = lazyAxis(record, className, app);
+    const position = axis === 'y' ? record.scrollY : record.scrollX;
+    const view = findView(app, className, axis, position, ts);
+    if (view === null) {
+      addView(app, { kind: KIND, className, axis, ts, position, list: newList(position) });
+      return null;
+    }
+    moveToFront(app.views, view);
+    if (position === view.position) return null;
+    const elapsedMs = isSameGesture(view.ts, ts) ? ts - view.ts : null;
+    view.ts = ts;
+    view.position = position;
+    return estimated(axis, followList(view.list, position, elapsedMs, screen.pxPerDp));
+  },
+};

@@ -1,0 +1,8 @@
+/** Toolkits report at least every 100 ms while content moves; a longer silence is a pause. */
+const GESTURE_GAP_MS = 250;
+
+/** False too when the clock was set back in between, or there was no earlier time. */
+export const isWithin = (ms, earlierTs, ts) =>
+  earlierTs !== null && ts >= earlierTs && ts - earlierTs <= ms;
+
+export const isSameGesture = (earlierTs, ts) => isWithin(GESTURE_GAP_MS, earlierTs, ts);

@@ -1,0 +1,85 @@
+// One movement counts once, however many streams report it.
+import { addToFront, moveToFront } from './memory.js';
+import { measured } from './move.js';
+import { isSameGesture, isWithin } from './timing.js';
+
+const MAX_DELTA_SOURCES = 4;
+/** How far a position stream may trail, or lead, the deltas that it repeats. */
+const TRAIL_MS = 600;
+const LEAD_MS = 1000;
+/** Nested views that pass one movement on report it within a frame or two. */
+const SIMULTANEOUS_MS = 35;
+
+/** A WebView repeats its own deltas as positions; Chromium's deltas come from a FrameLayout. */
+const repeats = (positionClass, deltaClass) =>
+  positionClass === deltaClass ||
+  (positionClass === 'android.webkit.WebView' && deltaClass === 'android.widget.FrameLayout');
+
+export function noteDelta(app, className, ts, isVertical) {
+  const sources = app.deltaSources;
+  let source = sources[0];
+  if (source === undefined || source.className !== className) {
+    source = sources.find((known) => known.className === className);
+    if (source) moveToFront(sources, source);
+    else source = addToFront(sources, { className, ts, isVertical }, MAX_DELTA_SOURCES);
+  }
+  source.ts = ts;
+  source.isVertical = isVertical;
+}
+
+export const hasGivenDeltas = (app, className) =>
+  app.deltaSources.some((source) => source.className === className);
+
+/** The view that is giving deltas at this moment, if there is one. */
+export function activeDeltaSource(app, ts) {
+  const source = app.deltaSources[0];
+  return source !== undefined && isSameGesture(source.ts, ts) ? source : null;
+}
+
+/** Whether deltas have already told of the step that a view made between `sinceTs` and `ts`. */
+export function deltasCover(app, className, sinceTs, ts) {
+  const sources = app.deltaSources;
+  for (let i = 0; i < sources.length; i += 1) {
+    const source = sources[i];
+    if (!repeats(className, source.className) || source.ts > ts) continue;
+    if (source.ts > sinceTs || ts - source.ts <= TRAIL_MS) return true;
+  }
+  return false;
+}
+
+/** Remembers distance counted from positions, in case deltas for the same movement follow. */
+export function noteAdvance(app, className, ts, move) {
+  if (app.advance?.className !== className || !isWithin(LEAD_MS, app.advance.ts, ts)) {
+    app.advance = { className, ts, x: 0, y: 0 };
+  }
+  const { advance } = app;
+  advance.ts = ts;
+  advance.x += Math.abs(move.x);
+  advance.y += Math.abs(move.y);
+}
+
+/** The part of a delta that positions have not counted ahead of it. */
+export function lessAdvance(app, className, ts, x, y) {
+  const { advance } = app;
+  if (advance === null || !repeats(advance.className, className)) return measured(x, y);
+  if (!isWithin(LEAD_MS, advance.ts, ts)) {
+    app.advance = null;
+    return measured(x, y);
+  }
+  const countedX = Math.min(advance.x, Math.abs(x));
+  const countedY = Math.min(advance.y, Math.abs(y));
+  advance.x -= countedX;
+  advance.y -= countedY;
+  if (advance.x + advance.y === 0) app.advance = null;
+  return measured(x - Math.sign(x) * countedX, y - Math.sign(y) * countedY);
+}
+
+/** Whether a view of another class reported this very move an instant ago. Remembers it if not. */
+export function isEcho(app, className, ts, { x, y }) {
+  const last = app.lastMove;
+  if (last !== null && last.y === y && last.x === x && last.className !== className) {
+    if (isWithin(SIMULTANEOUS_MS, last.ts, ts)) return true;
+  }
+  app.lastMove = { className, ts, x, y };
+  return false;
+}
