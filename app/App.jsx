@@ -1,0 +1,26 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Toasts } from '../components/Toasts.jsx';
+import { createQueryClient } from '../hooks/queryClient.js';
+import { Launch } from './Launch.jsx';
+import { Navigation } from './Navigation.jsx';
+
+export function App({ navigationRef }) {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="light" />
+          <Launch>
+            <Navigation ref={navigationRef} />
+          </Launch>
+          <Toasts />
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,1 @@
+export { Preview as Root } from '../preview/Preview.jsx';

@@ -1,0 +1,57 @@
+import { AppRow } from '../../components/AppRow.jsx';
+import { Card } from '../../components/Card.jsx';
+import { Choice } from '../../components/Choice.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { ListPage } from '../../components/ListPage.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
+import { Summary } from '../../components/Summary.jsx';
+import { useApps } from '../../hooks/useApps.js';
+import { useFormats } from '../../hooks/useFormats.js';
+import { useStatus } from '../../hooks/useStatus.js';
+import { shiftDate } from '../../utils/dates.js';
+import { countLabel } from '../../utils/labels.js';
+import { totalOf } from '../../utils/totals.js';
+
+const LABELS = { today: 'Today', yesterday: 'Yesterday', week: 'Last 7 days' };
+const PERIODS = {
+  today: { from: 0, to: 0, empty: 'No scrolling yet today. Scroll somewhere and come back.' },
+  yesterday: { from: -1, to: -1, empty: 'No scrolling was recorded yesterday.' },
+  week: { from: -6, to: 0, empty: 'No scrolling was recorded in the last 7 days.' },
+};
+
+export function AppsScreen({ navigation, route }) {
+  const { today } = useStatus();
+  const formats = useFormats();
+  const period = Object.hasOwn(PERIODS, route.params?.period) ? route.params.period : 'today';
+  const { from, to, empty } = PERIODS[period];
+  const query = useApps(shiftDate(today, from), shiftDate(today, to));
+
+  return (
+    <ListPage
+      rows={query.isSuccess ? query.data : []}
+      keyField="packageName"
+      renderRow={(app) => <AppRow app={app} />}
+    >
+      <Choice
+        label="Period"
+        options={LABELS}
+        value={period}
+        onChange={(chosen) => navigation.setParams({ period: chosen })}
+      />
+      <Loaded query={query}>
+        {(apps) =>
+          apps.length === 0 ? (
+            <EmptyState icon="grid" text={empty} />
+          ) : (
+            <Card>
+              <Summary
+                title={`Across ${countLabel(apps.length, 'app')}`}
+                parts={formats.distanceParts(totalOf(apps, 'distanceMm'))}
+              />
+            </Card>
+          )
+        }
+      </Loaded>
+    </ListPage>
+  );
+}

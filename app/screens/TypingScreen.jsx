@@ -1,0 +1,70 @@
+import { AppText } from '../../components/AppText.jsx';
+import { Card } from '../../components/Card.jsx';
+import { DayChart } from '../../components/charts/DayChart.jsx';
+import { SplitBar } from '../../components/charts/SplitBar.jsx';
+import { DayRow } from '../../components/DayRow.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
+import { Page } from '../../components/Page.jsx';
+import { Section } from '../../components/Section.jsx';
+import { useDays } from '../../hooks/useDays.js';
+import { useShownDate } from '../../hooks/useShownDate.js';
+import { useStatus } from '../../hooks/useStatus.js';
+import { durationAxis } from '../../utils/axis.js';
+import { formatDuration } from '../../utils/duration.js';
+import { dayLabel, spanLabel } from '../../utils/labels.js';
+import { totalOf } from '../../utils/totals.js';
+
+const DAYS = 14;
+const SERIES = [
+  { field: 'typingSeconds', tone: 'contrast' },
+  { field: 'scrollSeconds', tone: 'accent' },
+];
+
+const comparison = (days) =>
+  `${formatDuration(totalOf(days, 'typingSeconds'))} typing · ${formatDuration(totalOf(days, 'scrollSeconds'))} scrolling`;
+
+export function TypingScreen() {
+  const { today } = useStatus();
+  const end = useShownDate(today);
+  const query = useDays(end, DAYS);
+
+  return (
+    <Page>
+      <Loaded query={query}>
+        {({ days, tracked }) =>
+          tracked.length === 0 ? (
+            <EmptyState
+              icon="edit-3"
+              text="Nothing to compare yet. Type or scroll in another app."
+            />
+          ) : (
+            <>
+              <Card>
+                <AppText variant="label">{dayLabel(end, today)}</AppText>
+                <SplitBar day={days.at(-1)} />
+              </Card>
+              <Card>
+                <AppText variant="label">{spanLabel(`${DAYS} days`, end, today)}</AppText>
+                <AppText variant="small" tone="muted" className="-mt-3">
+                  {comparison(days)}
+                </AppText>
+                <DayChart
+                  label="typing and scrolling time per day"
+                  days={days}
+                  series={SERIES}
+                  axisFor={durationAxis}
+                />
+              </Card>
+              <Section title="Day by day">
+                {tracked.map((day) => (
+                  <DayRow key={day.date} date={day.date} detail={comparison([day])} />
+                ))}
+              </Section>
+            </>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}

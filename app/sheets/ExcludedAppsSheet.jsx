@@ -1,0 +1,77 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../components/AppText.jsx';
+import { Button } from '../../components/Button.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
+import { SearchField } from '../../components/SearchField.jsx';
+import { ExclusionRow } from '../../components/settings/ExclusionRow.jsx';
+import { Sheet } from '../../components/Sheet.jsx';
+import { useKnownApps } from '../../hooks/useKnownApps.js';
+import { useSaveSettings } from '../../hooks/useSaveSettings.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { searchApps } from '../../utils/appSearch.js';
+
+const SNAP_POINTS = ['94%'];
+
+export function ExcludedAppsSheet({ navigation }) {
+  const query = useKnownApps();
+  const { excludedPackages: excluded } = useSettings();
+  const { mutate: save } = useSaveSettings();
+  const { bottom } = useSafeAreaInsets();
+  const [search, setSearch] = useState('');
+  // The order is fixed on opening, so that a row never moves away from under a finger.
+  const [pinned] = useState(excluded);
+
+  const toggle = (name) =>
+    save({
+      excludedPackages: excluded.includes(name)
+        ? excluded.filter((other) => other !== name)
+        : [...excluded, name],
+    });
+
+  return (
+    <Sheet
+      label="Excluded apps"
+      snapPoints={SNAP_POINTS}
+      enableDynamicSizing={false}
+      keyboardBehavior="extend"
+    >
+      <View className="gap-2 px-4 pb-2">
+        <View className="flex-row items-center justify-between gap-3">
+          <AppText role="heading" variant="title" className="shrink">
+            Excluded apps
+          </AppText>
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        </View>
+        <SearchField label="Search apps" onChange={setSearch} />
+      </View>
+      <BottomSheetFlatList
+        data={searchApps(query.data ?? [], search, pinned)}
+        extraData={excluded}
+        keyExtractor={(app) => app.packageName}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: bottom }}
+        renderItem={({ item: app }) => (
+          <ExclusionRow
+            app={app}
+            isExcluded={excluded.includes(app.packageName)}
+            onToggle={() => toggle(app.packageName)}
+          />
+        )}
+        ListHeaderComponent={
+          <AppText variant="small" tone="muted" className="px-4 py-1">
+            Ticked apps are not recorded from now on.
+          </AppText>
+        }
+        ListEmptyComponent={
+          <Loaded query={query}>
+            {() => <EmptyState icon="search" text="No app by that name. Try fewer letters." />}
+          </Loaded>
+        }
+      />
+    </Sheet>
+  );
+}

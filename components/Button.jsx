@@ -1,0 +1,29 @@
+import { Pressable } from 'react-native';
+import { AppText } from './AppText.jsx';
+import { Icon } from './Icon.jsx';
+
+const KINDS = {
+  primary: { ground: 'bg-fill', tone: 'onHome' },
+  quiet: { ground: '', tone: 'link' },
+  homePrimary: { ground: 'bg-card', tone: 'ink' },
+  homeQuiet: { ground: '', tone: 'onHomeSoft' },
+  dangerPrimary: { ground: 'bg-onDanger', tone: 'danger' },
+  dangerQuiet: { ground: '', tone: 'onDanger' },
+};
+
+export function Button({ label, icon, kind = 'primary', disabled = false, onPress }) {
+  const { ground, tone } = KINDS[kind];
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={onPress}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded px-4 py-2 active:opacity-60 ${ground}`}
+    >
+      <AppText variant="label" tone={tone} className="shrink text-center">
+        {label}
+      </AppText>
+      {icon && <Icon name={icon} size={18} tone={tone} />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,1 @@
+export { BottomSheetTextInput as SheetInput } from '@gorhom/bottom-sheet';

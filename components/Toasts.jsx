@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { AppText } from './AppText.jsx';
+
+function toast(ground) {
+  return function Message({ isVisible, text1, text2 }) {
+    return (
+      <View aria-live="polite" className="w-full px-4">
+        {isVisible && (
+          <View accessible role="alert" className={`rounded px-4 py-3 ${ground}`}>
+            <AppText variant="label" tone="onHome">
+              {text1}
+            </AppText>
+            {Boolean(text2) && (
+              <AppText variant="small" tone="onHome">
+                {text2}
+              </AppText>
+            )}
+          </View>
+        )}
+      </View>
+    );
+  };
+}
+
+const config = { success: toast('bg-fill'), error: toast('bg-danger') };
+const ABOVE_TAB_BAR = 80;
+
+export function Toasts() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={bottom + ABOVE_TAB_BAR}
+      visibilityTime={5000}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { usePalette } from '../../hooks/usePalette.js';
+import { fonts } from '../../theme/fonts.js';
+import { shortDate } from '../../utils/labels.js';
+import { largestOf } from '../../utils/totals.js';
+import { AppText } from '../AppText.jsx';
+
+const HEIGHT = 140;
+const AXIS_WIDTH = 48;
+const STUB = 2;
+const BAR_SHARE = 0.7;
+
+/**
+ * Bars per day, one for each `{ field, tone }` of `series`. An empty day keeps a grey stub.
+ * `axisFor` turns the largest value into an axis (utils/axis.js). Every screen lists the same
+ * values as text below its chart.
+ */
+export function DayChart({ label, days, series, axisFor }) {
+  const palette = usePalette();
+  const axisWidth = AXIS_WIDTH * useWindowDimensions().fontScale;
+  const [width, setWidth] = useState(0);
+
+  const axis = axisFor(Math.max(...series.map(({ field }) => largestOf(days, field))));
+  const plotWidth = width - axisWidth;
+  const dayWidth = plotWidth / days.length;
+  const gap = dayWidth * (1 - BAR_SHARE);
+  const bars = days.flatMap((day) =>
+    series.map(({ field, tone }, index) => ({
+      value: Math.max((day[field] / axis.top) * HEIGHT, STUB),
+      frontColor: day[field] > 0 ? palette[tone] : palette.grip,
+      spacing: index === series.length - 1 ? gap : 0,
+    })),
+  );
+  const first = shortDate(days[0].date);
+  const last = shortDate(days.at(-1).date);
+
+  return (
+    <View
+      accessible
+      role="figure"
+      aria-label={`Bar chart of ${label}, ${first} to ${last}. The values are listed below.`}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View className="pointer-events-none h-[164px] overflow-hidden">
+        {plotWidth > 0 && (
+          <BarChart
+            data={bars}
+            width={plotWidth}
+            height={HEIGHT}
+            maxValue={HEIGHT}
+            barWidth={(dayWidth - gap) / series.length}
+            spacing={gap}
+            initialSpacing={gap / 2}
+            endSpacing={0}
+            barBorderTopLeftRadius={2}
+            barBorderTopRightRadius={2}
+            noOfSections={axis.labels.length - 1}
+            yAxisLabelTexts={axis.labels}
+            yAxisLabelWidth={axisWidth}
+            yAxisTextStyle={{ fontFamily: fonts.body, fontSize: 13, color: palette.muted }}
+            yAxisThickness={0}
+            xAxisColor={palette.line}
+            rulesColor={palette.line}
+            rulesType="solid"
+            disablePress
+            disableScroll
+          />
+        )}
+      </View>
+      <View className="flex-row justify-between" style={{ marginLeft: axisWidth }}>
+        {[first, last].map((date) => (
+          <AppText key={date} variant="caption" tone="muted">
+            {date}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormats } from '../../hooks/useFormats.js';
+import { useStatus } from '../../hooks/useStatus.js';
+import { nightLabel } from '../../utils/labels.js';
+import { AppText } from '../AppText.jsx';
+import { SplitBar } from '../charts/SplitBar.jsx';
+import { Figure } from '../Figure.jsx';
+import { HabitCard } from './HabitCard.jsx';
+
+/** The cards of Today and of a past day. Today's lead to screens that follow the date. */
+export function HabitCards({ day, night }) {
+  const navigation = useNavigation();
+  const formats = useFormats();
+  const status = useStatus();
+  const isToday = day.date === status.today;
+  const open = (screen, date) => () => navigation.navigate(screen, isToday ? undefined : { date });
+
+  return (
+    <>
+      <HabitCard
+        title="Late night"
+        icon="moon"
+        figure={<Figure parts={formats.distanceParts(night.lateNightMm)} />}
+        note={nightLabel(night.date) + (isToday && status.isLate ? ', so far' : '')}
+        onPress={open('LateNight', night.date)}
+      />
+      <HabitCard
+        title="First hour awake"
+        icon="sunrise"
+        figure={
+          day.wakeTime ? (
+            <Figure parts={formats.distanceParts(day.firstHourMm)} />
+          ) : (
+            <AppText variant="figure">—</AppText>
+          )
+        }
+        note={day.wakeTime ? `Up at ${formats.time(day.wakeTime)}` : 'No wake-up detected'}
+        onPress={open('Morning', day.date)}
+      />
+      <HabitCard title="Typing vs scrolling" icon="edit-3" onPress={open('Typing', day.date)}>
+        <SplitBar day={day} />
+      </HabitCard>
+    </>
+  );
+}

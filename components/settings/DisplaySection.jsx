@@ -1,0 +1,25 @@
+import { useSaveSettings } from '../../hooks/useSaveSettings.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { Section } from '../Section.jsx';
+import { ChoiceRow } from './ChoiceRow.jsx';
+
+export function DisplaySection() {
+  const settings = useSettings();
+  const { mutate: save } = useSaveSettings();
+  return (
+    <Section title="Display">
+      <ChoiceRow
+        title="Roasts"
+        options={{ off: 'Off', mild: 'Mild', savage: 'Savage' }}
+        value={settings.roastLevel}
+        onChange={(roastLevel) => save({ roastLevel })}
+      />
+      <ChoiceRow
+        title="Units"
+        options={{ metric: 'Metric', imperial: 'Imperial' }}
+        value={settings.units}
+        onChange={(units) => save({ units })}
+      />
+    </Section>
+  );
+}

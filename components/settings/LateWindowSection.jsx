@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { useSaveSettings } from '../../hooks/useSaveSettings.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { AppText } from '../AppText.jsx';
+import { Section } from '../Section.jsx';
+import { TimeRow } from './TimeRow';
+
+export function LateWindowSection() {
+  const { lateStart, lateEnd } = useSettings();
+  const { mutate: save, error } = useSaveSettings({ showsOwnError: true });
+  return (
+    <Section title="Late-night window">
+      <TimeRow title="Starts" value={lateStart} onChange={(time) => save({ lateStart: time })} />
+      <TimeRow title="Ends" value={lateEnd} onChange={(time) => save({ lateEnd: time })} />
+      <View className="px-4 py-3">
+        <AppText aria-live="polite" variant="small" tone={error ? 'error' : 'muted'}>
+          {error ? `Not saved. ${error.message}` : 'A change applies from now on.'}
+        </AppText>
+      </View>
+    </Section>
+  );
+}

@@ -1,0 +1,20 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format, parse } from 'date-fns';
+import { useFormats } from '../../hooks/useFormats.js';
+import { Row } from '../Row.jsx';
+
+/** A day on which no zone changes its clocks, so that every time exists. */
+const ORDINARY_DAY = new Date(2001, 0, 10);
+
+/** Edits an 'HH:mm' time in Android's own time picker. */
+export function TimeRow({ title, value, onChange }) {
+  const formats = useFormats();
+  const pick = () =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      is24Hour: formats.uses24Hours,
+      value: parse(value, 'HH:mm', ORDINARY_DAY),
+      onValueChange: (_event, date) => onChange(format(date, 'HH:mm')),
+    });
+  return <Row title={title} value={formats.time(value)} onPress={pick} />;
+}

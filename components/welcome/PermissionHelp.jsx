@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { AppText } from '../AppText.jsx';
+
+const HELP = {
+  off: {
+    title: 'Not tracking yet',
+    steps: [
+      'In Accessibility, open Scroll Distance under downloaded or installed apps, and switch it on.',
+      'If the switch is greyed out, tap it once. Then open Settings, Apps, Scroll Distance, and choose “Allow restricted settings” in the ⋮ menu.',
+      'Come back and try again.',
+    ],
+  },
+  stalled: {
+    title: 'On, but not running',
+    steps: [
+      'In Accessibility, switch Scroll Distance off and on again.',
+      'If it keeps stopping, open Settings, Apps, Scroll Distance, and set its battery use to unrestricted.',
+    ],
+  },
+};
+
+export function PermissionHelp({ service }) {
+  const { title, steps } = HELP[service];
+  return (
+    <View aria-live="polite" className="gap-2 rounded bg-notice p-4">
+      <AppText role="heading" aria-level={2} variant="title" tone="onNotice">
+        {title}
+      </AppText>
+      {steps.map((step, index) => (
+        <View key={step} accessible className="flex-row gap-2">
+          <AppText variant="smallLabel" tone="onNotice" className="min-w-4">
+            {`${index + 1}.`}
+          </AppText>
+          <AppText variant="small" tone="onNotice" className="flex-1">
+            {step}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { tracker } from '../services/app.js';
+import { useFigures } from './useFigures.js';
+
+export function useApps(start, end) {
+  return useFigures(['apps', start, end], () => tracker.apps(start, end));
+}

@@ -1,0 +1,25 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { tracker } from '../services/app.js';
+import { settingsQuery } from './useSettings.js';
+
+const { queryKey } = settingsQuery;
+const mutationKey = ['save-settings'];
+
+/** Shows a change at once, saves changes in order, and then shows what was really stored. */
+export function useSaveSettings({ showsOwnError = false } = {}) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationKey,
+    scope: { id: 'settings' },
+    meta: { failure: 'That change was not saved', showsOwnError },
+    mutationFn: (patch) => tracker.saveSettings(patch),
+    onMutate(patch) {
+      client.cancelQueries({ queryKey }, { revert: false });
+      client.setQueryData(queryKey, (settings) => ({ ...settings, ...patch }));
+    },
+    onSettled() {
+      const isLast = client.isMutating({ mutationKey }) === 1;
+      if (isLast) client.invalidateQueries();
+    },
+  });
+}

@@ -1,0 +1,12 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { tracker } from '../services/app.js';
+
+export const settingsQuery = queryOptions({
+  queryKey: ['settings'],
+  queryFn: () => tracker.settings(),
+});
+
+/** Loaded before any screen mounts. */
+export function useSettings() {
+  return useQuery(settingsQuery).data;
+}

@@ -1,0 +1,47 @@
+const constant = {
+  onHome: '#FFFFFF',
+  onHomeSoft: '#DDF2DB',
+  accent: '#6DAB64',
+  fill: '#477F3C',
+  danger: '#7F1D1D',
+  onDanger: '#FEE2E2',
+  grip: '#B1B1B1',
+};
+
+/** Every colour of the app, by role. Tailwind offers each one as a class, such as `bg-card`. */
+export const palettes = {
+  light: {
+    ...constant,
+    home: '#2B561F',
+    arc: '#3A7032',
+    tabIdle: '#AED6A9',
+    page: '#F7F7F7',
+    card: '#FFFFFF',
+    line: '#E1E1E1',
+    wash: '#E7F8E6',
+    ink: '#1D3F13',
+    muted: '#626262',
+    link: '#3A7032',
+    contrast: '#1D3F13',
+    notice: '#FFF1C7',
+    onNotice: '#533A00',
+    error: '#7F1D1D',
+  },
+  dark: {
+    ...constant,
+    home: '#12260D',
+    arc: '#22451B',
+    tabIdle: '#8CC185',
+    page: '#0F140E',
+    card: '#1B231A',
+    line: '#333E31',
+    wash: '#26351F',
+    ink: '#E7F8E6',
+    muted: '#AEB8AC',
+    link: '#8CC185',
+    contrast: '#E7F8E6',
+    notice: '#453509',
+    onNotice: '#FFE9A8',
+    error: '#FCA5A5',
+  },
+};
