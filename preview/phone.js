@@ -1,0 +1,42 @@
+import { notifier, recorder } from '../services/platform';
+import { FEED, NOTES, SAMPLES } from './apps.js';
+
+/** A CSS pixel is 1/96 inch, so the distance shown is the one that moved on this screen. */
+const DISPLAY = { xdpi: 96, ydpi: 96, densityDpi: 96, width: 1280, height: 800 };
+const STORAGE_KEY = 'preview.phone';
+
+let state = {
+  service: 'off',
+  notifications: 'granted',
+  ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
+};
+const listeners = new Set();
+
+function apply() {
+  recorder.setService(state.service);
+  notifier.setPermission(state.notifications);
+}
+
+recorder.setDisplay(DISPLAY);
+[FEED, NOTES, ...Object.values(SAMPLES)].forEach((app) => recorder.install(app));
+apply();
+
+/** The switches that Android would keep, remembered across reloads. */
+export const phone = {
+  state: () => state,
+
+  subscribe(listener) {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  },
+
+  set(change) {
+    state = { ...state, ...change };
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+    apply();
+    listeners.forEach((listener) => listener());
+  },
+
+  /** react-native-web reports this event to the app as a return to the foreground. */
+  returnToApp: () => document.dispatchEvent(new Event('visibilitychange')),
+};

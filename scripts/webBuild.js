@@ -1,0 +1,29 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+import sirv from 'sirv';
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
+
+/** Runs `expo export`, offline and without telemetry. Rejects with its output if it fails. */
+export async function exportApp(platform, directory, ...flags) {
+  const expo = spawn(
+    process.execPath,
+    [EXPO, 'export', '--platform', platform, '--output-dir', directory, ...flags],
+    { cwd: ROOT, env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
+  );
+  let output = '';
+  for (const stream of [expo.stdout, expo.stderr]) stream.on('data', (text) => (output += text));
+  const [code] = await once(expo, 'close');
+  if (code !== 0) throw new Error(`The ${platform} build failed.\n${output}`);
+}
+
+/** Serves an exported web build on loopback only. Port 0 takes any free one. */
+export async function serve(directory, port) {
+  const server = createServer(sirv(directory, { single: true, etag: true }));
+  await once(server.listen(port, '127.0.0.1'), 'listening');
+  return { server, url: `http://127.0.0.1:${server.address().port}` };
+}
