@@ -9,7 +9,7 @@ export function createQueries(parts, recorder) {
   const query =
     (read) =>
     (...args) =>
-      database.use((db) => read(db, ...args));
+      database.run((db) => read(db, ...args));
 
   return {
     days: query(reports.readDays),
@@ -21,7 +21,7 @@ export function createQueries(parts, recorder) {
     appIcon: (packageName) => recorder.appIcon(packageName),
 
     lifetime: () =>
-      database.use(reports.readLifetime).catch(async (error) => {
+      database.run(reports.readLifetime).catch(async (error) => {
         const copy = error instanceof DatabaseUnusable && (await lifetimeCopy.read());
         if (!copy) throw error;
         return copy;
@@ -31,7 +31,7 @@ export function createQueries(parts, recorder) {
     async knownApps() {
       const { excludedPackages } = await settingsStore.read();
       // Apps can be excluded even while the history will not open.
-      const recorded = await database.use(reports.readRecordedApps).catch(() => []);
+      const recorded = await database.run(reports.readRecordedApps).catch(() => []);
       const labels = new Map([
         ...excludedPackages.map((name) => [name, name]),
         ...recorded.map((app) => [app.packageName, app.appLabel]),

@@ -113,6 +113,9 @@ export function createTracker(platform) {
 
     openAccessibilitySettings: () => recorder.openAccessibilitySettings(),
     openNotificationSettings: () => recorder.openNotificationSettings(),
-    close: () => turns.runExclusive(database.close),
+    close() {
+      source.stop();
+      return turns.runExclusive(database.close);
+    },
   };
 }

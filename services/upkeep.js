@@ -50,7 +50,7 @@ export async function upkeep(parts, { mayRoast }) {
   const now = clock.now();
   await catchUp(parts, settings);
 
-  const times = await database.use(async (db) => {
+  const times = await database.run(async (db) => {
     await pruneRawEvents(db, now);
     return {
       summaryAt: nextSummaryAt(settings, clock, now),

@@ -54,12 +54,12 @@ export function createDatabase({ openDatabase, deleteDatabase }) {
     await db?.closeAsync();
   }
 
-  const use = (work) => queue.runExclusive(async () => work((connection ??= await connect())));
+  const run = (work) => queue.runExclusive(async () => work((connection ??= await connect())));
 
   return {
-    use,
+    run,
     transaction: (work) =>
-      use(async (db) => {
+      run(async (db) => {
         let result;
         await db.withTransactionAsync(async () => {
           result = await work(db);

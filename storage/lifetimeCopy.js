@@ -8,7 +8,7 @@ export function createLifetimeCopy(keyValues, database) {
   return {
     /** Rebuilds the copy from the tables. */
     refresh: () =>
-      database.use(async (db) => {
+      database.run(async (db) => {
         const lifetime = await readLifetime(db);
         const json = JSON.stringify(lifetime);
         if (json === saved) return;

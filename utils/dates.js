@@ -40,7 +40,7 @@ export function minutesOf(time) {
 /** The last day on which the clock has reached `time` ('HH:mm'), as of `wall`. */
 export const lastDayReaching = (time, wall) => dayAt(wall - minutesOf(time) * millisecondsInMinute);
 
-/** The next instant at which `clock` reaches `time`, or the first after it if that time is skipped. */
+/** The next instant at which `clock` reaches `time`. A time that the clocks skip comes an hour on. */
 export function nextInstantAt(time, clock, now) {
   const day = lastDayReaching(time, wallTimeOn(clock, now)) + 1;
   const wall = day * millisecondsInDay + minutesOf(time) * millisecondsInMinute;

@@ -25,9 +25,10 @@ async function replayInto(database, path, settings, batch) {
   const recorder = createTraceRecorder(path);
   const ignoredPackages = [OWN_PACKAGE, ...settings.excludedPackages];
   // The file is thrown away, so there is no need to wait for the disk.
-  await database.use((db) => db.execAsync('PRAGMA synchronous = OFF'));
+  await database.run((db) => db.execAsync('PRAGMA synchronous = OFF'));
 
-  for (const _ of recorder.play(batch)) {
+  const steps = recorder.play(batch);
+  while (!steps.next().done) {
     // Made afresh for each batch, so that only the database links one to the next.
     let latestTs = 0;
     const source = createScrollSource(recorder, { ignoredPackages });
@@ -36,11 +37,11 @@ async function replayInto(database, path, settings, batch) {
     await catchUp({ source, database, clock: { now: () => latestTs } }, settings);
   }
 
-  const { checkpoint, skippedLines } = await database.use(readProgress);
+  const { checkpoint, skippedLines } = await database.run(readProgress);
   if (skippedLines > 0 && !checkpoint.hasContext) {
     throw new Error('it has no context record; a trace is UTF-8 JSON Lines that begins with one');
   }
-  return database.use(readTotals);
+  return database.run(readTotals);
 }
 
 /** Runs a trace through the app's catch-up into a temporary database, and returns the totals. */

@@ -1,0 +1,198 @@
+import { createPhone, DAY, HOUR, MINUTE, NOTES, zone } from '../support/phone.js';
+
+const MIDNIGHT = { midnightSummary: true };
+const MORNING = { morningReport: true };
+const times = (notes) => notes.map((note) => new Date(note.ts).toISOString().slice(5, 16));
+const dates = (notes) => notes.map((note) => note.link.slice(-10));
+
+test('scrolling at 23:50 with the app closed is in the 00:00 summary', async () => {
+  const phone = await createPhone({ settings: MIDNIGHT });
+  await phone.scroll(2000, NOTES);
+  await phone.waitUntil('2027-01-06T23:50Z');
+  await phone.scroll(10_300);
+  await phone.waitUntil('2027-01-07T00:00Z');
+  expect(phone.notifier.posted).toMatchObject([
+    {
+      id: 'midnight',
+      ts: Date.parse('2027-01-07T00:00Z'),
+      title: 'Wednesday 6 January',
+      body: expect.stringMatching(/^You scrolled 12\.3 m\. Top app: Feed\.\n.{20,}$/),
+      link: 'scrolldistance://day/2027-01-06',
+    },
+  ]);
+});
+
+test('a week unopened gives seven right summaries of each kind, with one wake for each', async () => {
+  const settings = { ...MIDNIGHT, ...MORNING, roastLevel: 'off' };
+  const phone = await createPhone({ settings });
+  const metres = [1, 2, 3, 4, 5, 6, 7];
+  for (const each of metres) {
+    await phone.scroll(each * 1000);
+    await phone.reboot();
+    await phone.clock.advance(DAY);
+  }
+  expect(phone.posted('midnight').map((note) => note.body)).toEqual(
+    metres.map((each) => `You scrolled ${each}.0 m. Top app: Feed.`),
+  );
+  expect(phone.posted('morning').map((note) => note.body.slice(0, 19))).toEqual(
+    metres.map((each) => `You scrolled ${each}.0 m.`),
+  );
+  expect(phone.wakes).toBe(14);
+});
+
+test("the morning report has yesterday's total and first hour, and the night just ended", async () => {
+  const phone = await createPhone({ now: '2027-01-06T01:00Z' });
+  await phone.scroll(3048);
+  await phone.recorder.record({ type: 'screen', on: false });
+  await phone.waitUntil('2027-01-06T09:00Z');
+  await phone.tracker.saveSettings({ ...MORNING, units: 'imperial' });
+  await phone.recorder.record({ type: 'screen', on: true });
+  await phone.scroll(6096);
+  await phone.waitUntil('2027-01-07T02:00Z');
+  await phone.scroll(254);
+  await phone.waitUntil('2027-01-07T09:00Z');
+  expect(phone.notifier.posted).toMatchObject([
+    {
+      title: 'Morning report for Wednesday 6 January',
+      body: 'You scrolled 30.0 ft. Late that night: 10 in. First hour awake: 20.0 ft.',
+    },
+  ]);
+});
+
+test('a day with no data says so', async () => {
+  const phone = await createPhone({ settings: { ...MIDNIGHT, ...MORNING } });
+  await phone.clock.advance(DAY);
+  expect(phone.notifier.posted.map((note) => note.body)).toEqual(
+    Array(2).fill('No scrolling was recorded.'),
+  );
+});
+
+test.each([
+  ['08:30', '2027-03-26', ['03-27T07:30', '03-28T06:30', '03-29T06:30']],
+  ['08:30', '2027-10-29', ['10-30T06:30', '10-31T07:30', '11-01T07:30']],
+  ['02:30', '2027-03-26', ['03-27T01:30', '03-28T01:00', '03-29T00:30']],
+  ['02:30', '2027-10-29', ['10-30T00:30', '10-31T00:30', '11-01T01:30']],
+])('%s fires once a day across the clock change after %s', async (morningTime, date, fired) => {
+  const phone = await createPhone({
+    now: `${date}T12:00Z`,
+    utcOffsetMinutes: zone('Europe/Berlin'),
+    settings: { ...MORNING, morningTime },
+  });
+  for (let step = 0; step < 3 * 48; step++) {
+    await phone.clock.advance(30 * MINUTE);
+    if (step % 2) await phone.tracker.wake();
+  }
+  expect(times(phone.posted('morning'))).toEqual(fired);
+});
+
+test('midnight fires once a day where the clocks skip it', async () => {
+  const phone = await createPhone({
+    now: '2027-09-03T12:00Z',
+    utcOffsetMinutes: zone('America/Santiago'),
+    settings: MIDNIGHT,
+  });
+  await phone.clock.advance(3 * DAY);
+  expect(times(phone.posted('midnight'))).toEqual(['09-04T04:00', '09-05T04:00', '09-06T03:00']);
+});
+
+test('after days switched off, only the latest is sent, and it names the right day', async () => {
+  const phone = await createPhone({ settings: { ...MIDNIGHT, ...MORNING } });
+  phone.clock.set(Date.parse('2027-01-11T06:00Z'));
+  await phone.tracker.wake();
+  expect(dates(phone.posted('midnight'))).toEqual(['2027-01-10']);
+  expect(dates(phone.posted('morning'))).toEqual(['2027-01-09']);
+});
+
+test('flying west over midnight does not repeat a summary, and flying east skips none', async () => {
+  let offset = 9 * 60;
+  const phone = await createPhone({ utcOffsetMinutes: () => offset, settings: MIDNIGHT });
+  for (const [hours, next] of [
+    [4, -8 * 60],
+    [52, 9 * 60],
+  ]) {
+    await phone.clock.advance(hours * HOUR);
+    offset = next;
+    await phone.tracker.wake();
+  }
+  expect(dates(phone.posted('midnight'))).toEqual(['2027-01-06', '2027-01-07', '2027-01-08']);
+});
+
+test('summaries resume after a clock that was a year fast is put right', async () => {
+  const phone = await createPhone({ now: '2028-01-06T12:00Z', settings: MIDNIGHT });
+  phone.clock.set(Date.parse('2027-01-06T12:00Z'));
+  await phone.tracker.wake();
+  await phone.clock.advance(DAY);
+  expect(dates(phone.posted('midnight'))).toEqual(['2027-01-06']);
+});
+
+describe('with a scroll session open at midnight', () => {
+  async function scrollIntoMidnight() {
+    const phone = await createPhone({ now: '2027-01-06T23:59:40Z', settings: MIDNIGHT });
+    await phone.keepScrolling({ mm: 500, everyMs: 5000, forMs: 20_000 });
+    expect(phone.posted('midnight')[0].body).toContain('2.0 m');
+    return phone;
+  }
+  async function scrollOn(phone) {
+    await phone.keepScrolling({ mm: 100, everyMs: 5000, forMs: 85_000 });
+    await phone.clock.advance(HOUR);
+  }
+
+  test('the summary is corrected in place until it agrees with History', async () => {
+    const phone = await scrollIntoMidnight();
+    await scrollOn(phone);
+    expect((await phone.day('2027-01-06')).totalMm).toBe(740);
+    expect(phone.notifier.showing()).toMatchObject([
+      { onlyIfShowing: true, body: expect.stringContaining('You scrolled 74 cm.') },
+    ]);
+    expect(phone.wakes).toBeLessThan(6);
+  });
+
+  test('one that was dismissed does not come back', async () => {
+    const phone = await scrollIntoMidnight();
+    await phone.notifier.cancel('midnight');
+    await scrollOn(phone);
+    expect(phone.notifier.showing()).toEqual([]);
+  });
+});
+
+test('a summary that could not be posted is sent by the next wake, once', async () => {
+  const phone = await createPhone({ settings: MIDNIGHT });
+  const schedule = () => Promise.reject(new Error('no tray'));
+  await phone.reboot({ notifier: { ...phone.notifier, schedule } });
+  await phone.waitUntil('2027-01-07T00:05Z');
+  expect(JSON.parse(phone.recorderFiles.orders).summaryAt).toBe(Date.parse('2027-01-07T00:00Z'));
+  await phone.reboot();
+  await Promise.all([phone.tracker.wake(), phone.tracker.resume(), phone.tracker.wake()]);
+  expect(dates(phone.posted('midnight'))).toEqual(['2027-01-06']);
+});
+
+test('text for a later time is refused, since it would be out of date by then', async () => {
+  const { notifier, clock } = await createPhone();
+  await expect(notifier.schedule('morning', clock.now() + 1, '', '', {})).rejects.toThrow(
+    'advance',
+  );
+});
+
+describe('without permission', () => {
+  const OFF = { midnightSummary: false, morningReport: false, liveRoasts: false };
+
+  test('a toggle comes back off with the note, which goes when permission is given', async () => {
+    const phone = await createPhone();
+    phone.notifier.setPermission('denied');
+    expect(await phone.tracker.saveSettings(MORNING)).toMatchObject({
+      ...OFF,
+      notificationsRefused: true,
+    });
+    phone.notifier.setPermission('granted');
+    await phone.tracker.resume();
+    expect((await phone.tracker.settings()).notificationsRefused).toBe(false);
+  });
+
+  test('withdrawn later, the toggles go off and the wakes stop', async () => {
+    const phone = await createPhone({ settings: { ...MIDNIGHT, ...MORNING, liveRoasts: true } });
+    phone.notifier.setPermission('denied');
+    await phone.clock.advance(3 * DAY);
+    expect(await phone.tracker.settings()).toMatchObject({ ...OFF, notificationsRefused: true });
+    expect(phone.wakes).toBe(1);
+  });
+});
