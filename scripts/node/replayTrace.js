@@ -39,7 +39,9 @@ async function replayInto(database, path, settings, batch) {
 
   const { checkpoint, skippedLines } = await database.run(readProgress);
   if (skippedLines > 0 && !checkpoint.hasContext) {
-    throw new Error('it has no context record; a trace is UTF-8 JSON Lines that begins with one');
+    throw new Error(
+      'no context record is readable; a trace is UTF-8 JSON Lines and begins with one',
+    );
   }
   return database.run(readTotals);
 }

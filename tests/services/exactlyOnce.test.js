@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readTotals } from '../../scripts/node/replayTrace.js';
 import { sqliteFile } from '../../scripts/node/sqlite.js';
 import { catchUp } from '../../services/catchUp.js';

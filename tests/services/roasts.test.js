@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import catalogue from '../../tracking/roasts/catalogue.json';
 import { createPhone, DAY, HOUR, MINUTE, SECOND } from '../support/phone.js';
 

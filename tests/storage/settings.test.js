@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { changeSettings, createSettingsStore, DEFAULT_SETTINGS } from '../../storage/settings.js';
 
 const opened = (text) => createSettingsStore({ getItem: async () => text }).read();

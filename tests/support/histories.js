@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DAY, HOUR, MINUTE, SECOND } from './phone.js';
 
 const APPS = ['com.example.a', 'com.example.b', "com.example.o'brien"];

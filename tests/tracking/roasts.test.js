@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import catalogue from '../../tracking/roasts/catalogue.json';
 import { drawLine, lineText } from '../../tracking/roasts/deck.js';
 import { landmarkBelow } from '../../tracking/roasts/landmarks.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { histories, journalText } from '../support/histories.js';
 import { FEED, HOUR, NOTES } from '../support/phone.js';
 import { recompute } from '../support/recompute.js';
