@@ -5,8 +5,6 @@ const CHUNK_BYTES = 384 * 1024;
 /** With this much room, a read that holds no line end is inside a line past the limit. */
 const ROOM_FOR_A_LINE = 4 * MAX_LINE_LENGTH;
 
-const LINE_END = /[\r\n]/;
-
 export const JOURNAL_START = { file: 0, offset: 0, inLongLine: false };
 
 /**
@@ -29,10 +27,11 @@ export async function readJournalChunk(recorder, position) {
       if (room < ROOM_FOR_A_LINE) return result(true);
       const { text, length } = await recorder.readJournal(file, offset, room);
       if (length === 0) break;
-      const ended = LINE_END.test(text.at(-1));
+      const pieces = text.replaceAll('\r', '\n').split('\n');
+      const ended = pieces.at(-1) === '';
       if (!ended && !finished && length < room) break;
 
-      lines = lines.concat(text.split(LINE_END).slice(inLongLine ? 1 : 0));
+      lines = lines.concat(inLongLine ? pieces.slice(1) : pieces);
       inLongLine = !ended;
       offset += length;
       room -= length;
