@@ -72,12 +72,12 @@ export function createTracker(platform) {
       // Records that are still waiting belong to the old window.
       await catchUp(parts, before);
     }
-    await settingsStore.write(after);
     try {
       await source.configure(provisionalOrders(after, clock));
+      await settingsStore.write(after);
     } catch (error) {
-      // An app must not be shown as excluded while it is still being recorded.
-      await settingsStore.write(before);
+      // The recorder obeys orders even if it cannot save them, and must match what Settings shows.
+      await source.configure(provisionalOrders(before, clock));
       throw error;
     }
     if (after.roastLevel === 'off') await notifier.cancel('roast');

@@ -105,12 +105,22 @@ describe('a changed setting applies from that moment', () => {
     expect(await phone.day(TODAY)).toMatchObject({ totalMm: 120, lateNightMm: 20 });
   });
 
-  test('an exclusion that the recorder did not take is not shown as saved', async () => {
-    const phone = await createPhone();
-    const configure = () => Promise.reject(new Error('disk is full'));
-    await phone.reboot({ recorder: { ...phone.recorder, configure } });
-    await expect(phone.tracker.saveSettings({ excludedPackages: [FEED] })).rejects.toThrow('full');
-    expect((await phone.tracker.settings()).excludedPackages).toEqual([]);
+  test.each([
+    ['recorder', 'configure'],
+    ['keyValues', 'setItem'],
+  ])('but not at all if %s.%s fails to save it', async (part, method) => {
+    const phone = await createPhone({ settings: { excludedPackages: [FEED] } });
+    const failing = intercept(phone[part], async (name, call) => {
+      if (name !== method) return call();
+      if (part === 'recorder') await call();
+      throw new Error('disk is full');
+    });
+    await phone.reboot({ [part]: failing });
+    await expect(phone.tracker.saveSettings({ excludedPackages: [] })).rejects.toThrow('full');
+    expect((await phone.tracker.settings()).excludedPackages).toEqual([FEED]);
+    await phone.scroll(100);
+    await phone.tracker.tick();
+    expect((await phone.day(TODAY)).totalMm).toBe(0);
   });
 });
 
