@@ -1,141 +1,100 @@
 // A position does not say which row is first: 1700 is 200 px into row 3, or 700 px into row 2.
 // Each path is one reading of the positions so far, weighed by how smooth it makes the motion
 // and how usual it makes the rows. Only the likeliest few are kept (a Viterbi search).
-import { forecastStep, missOf, PUSH_DP, trendOf } from './motion.js';
-import { ANY_ROW_SPREAD_DP, expectedHeight, hasShortRows, ITEM_UNITS } from './rows.js';
+import { chanceOfReaching, exactFit, fitStep } from './fit.js';
+import { hasShortRows, rowHeight } from './heights.js';
+import { forecastStep, missOf, trendOf } from './motion.js';
+import { ITEM_UNITS, itemAt } from './units.js';
 
-const MAX_PATHS = 4;
-const MIN_WEIGHT = 0.002;
+const MAX_PATHS = 3;
+const MIN_WEIGHT = 0.01;
+/** The tallest row that is looked for, in items' units. */
 const MAX_ROW_ITEMS = 8;
-/** The chances of a row unlike the others, and of a sudden push. */
-const ODD_ROW = 0.03;
-const PUSH = 0.03;
-
-export function firstPaths(position, rows) {
-  const row = Math.floor(position / ITEM_UNITS);
-  const count = hasShortRows(rows) ? 1 : Math.min(row + 1, MAX_PATHS);
-  return Array.from({ length: count }, (_, back) => ({
-    row: row - back,
-    offset: position - (row - back) * ITEM_UNITS,
-    weight: 1,
-    totalPx: 0,
-    age: 0,
-    speed: 0,
-    doubt: 0,
-    trend: 1,
-    miss: 0,
-    inRow: false,
-    crossing: null,
-    rowPx: null,
-  }));
-}
-
-/** Student's t with three degrees of freedom, whose heavy tails forgive a surprise. */
-function likelihood(miss, variance) {
-  const tail = 1 + (miss * miss) / (3 * variance);
-  return 1 / (Math.sqrt(variance) * tail * tail);
-}
-
-/** The chance that a row is taller than `offset`. */
-function reaches(offset, height) {
-  const z = (offset - height.mean) / Math.sqrt(height.variance);
-  const usual = 0.5 - (0.5 * z) / Math.sqrt(0.8 + z * z);
-  return usual + (ODD_ROW * height.mean) / (height.mean + offset);
-}
+/** A forecast looser than this cannot vouch for a step. */
+const GLIDE_SPREAD_DP = 30;
 
 /**
- * The likeliest step from a path to a new row and offset. The rows that went by predict one size,
- * the motion another; each is trusted by its variance.
+ * A path's distance is `knownPx` plus `openRows` times the row height. `link` is the covariance of
+ * that distance with the speed, by which a later step corrects earlier ones.
  */
-function fitStep(path, row, offset, forecast, height, pxPerDp) {
+const newPath = (row, position) => ({
+  row,
+  offset: position - row * ITEM_UNITS,
+  weight: 1,
+  knownPx: 0,
+  openRows: 0,
+  stepPx: 0,
+  link: 0,
+  age: 0,
+  speed: 0,
+  doubt: 0,
+  trend: 1,
+  miss: 0,
+});
+
+export function firstPaths(position, heights) {
+  const row = itemAt(position);
+  const length = hasShortRows(heights) ? 1 : Math.min(row + 1, MAX_PATHS);
+  return Array.from({ length }, (_, back) => newPath(row - back, position));
+}
+
+/** Writes into `next`, which may be `path` itself, the path after one more step. */
+function extend(next, path, row, offset, fit, forecast, duration, heights) {
+  const { stepPx, doubt } = fit;
+  const { age, speed: lastSpeed, doubt: lastDoubt } = path;
+  const isFirst = duration === null || age === 0;
+  const speed = isFirst ? stepPx : stepPx / duration;
+  const hindsight = forecast.carry * fit.surprise;
+  const openRows = row === path.row ? 0 : Math.abs(row - path.row) * fit.blindness;
+  const correctionPx = (lastSpeed < 0 ? -hindsight : hindsight) * path.link;
+
+  next.row = row;
+  next.offset = offset;
+  next.weight = path.weight * fit.odds;
+  next.knownPx = path.knownPx + Math.abs(stepPx) - openRows * heights.mean + correctionPx;
+  next.openRows = path.openRows + openRows;
+  next.stepPx = stepPx;
+  next.link = forecast.carry * path.link * fit.gain + doubt;
+  next.age = isFirst ? 1 : 2;
+  next.speed = speed;
+  next.doubt = doubt;
+  next.trend =
+    isFirst || age === 1 ? 1 : trendOf(speed, lastSpeed + hindsight * lastDoubt, doubt + lastDoubt);
+  next.miss = missOf(path.miss, stepPx, forecast);
+  return next;
+}
+
+/** Where rows are shorter than an item's units, a position can be read in only one way. */
+function stepShortRows(path, position, heights) {
+  const row = itemAt(position);
+  const offset = position - row * ITEM_UNITS;
   const crossed = row - path.row;
-  const count = Math.abs(crossed);
   const inRowPx = offset - path.offset;
-  const byRows = inRowPx + crossed * height.mean;
-  let { mean, variance } = forecast;
-  let rowVariance = count * height.variance;
-  let odds = likelihood(byRows - mean, variance + rowVariance);
-
-  if (count > 0) {
-    const oddVariance = rowVariance + (ANY_ROW_SPREAD_DP * pxPerDp) ** 2;
-    const oddOdds = ODD_ROW * likelihood(byRows - mean, variance + oddVariance);
-    if (oddOdds > odds) {
-      odds = oddOdds;
-      rowVariance = oddVariance;
-    }
-  }
-  const pushVariance = (PUSH_DP * pxPerDp) ** 2 + mean * mean;
-  const pushOdds = PUSH * likelihood(byRows - mean, pushVariance + count * height.variance);
-  const isPush = pushOdds > odds;
-  if (isPush) {
-    odds = pushOdds;
-    variance = pushVariance;
-    rowVariance = count * height.variance;
-  }
-
-  const gain = rowVariance / (rowVariance + variance);
-  let stepPx = byRows + gain * (mean - byRows);
-  // The row that went by was at least as tall as the offset seen in it.
-  const shortfall = crossed > 0 ? offset - stepPx : crossed < 0 ? stepPx + path.offset : 0;
-  if (shortfall > 0) {
-    stepPx += Math.sign(crossed) * shortfall;
-    odds *= likelihood(shortfall, variance) * Math.sqrt(variance);
-  }
-  if (crossed > 0 || (crossed === 0 && inRowPx > 0)) odds *= reaches(offset, height);
-  if (crossed > 0 || (crossed === 0 && inRowPx > 0)) odds /= reaches(path.offset, height);
-  const surprise = isPush ? 0 : (byRows - mean) / (variance + rowVariance);
-  return { stepPx, doubt: gain * variance, odds, surprise };
-}
-
-/** A row that went by between two steps within a row is measured by their speeds. */
-function heightBetween({ speedBefore, duration, inRowPx, crossed }, speedAfter) {
-  const ratio = speedAfter / speedBefore;
-  if (!(ratio > 0.4 && ratio < 1.5)) return null;
-  const heightPx = (speedBefore * Math.sqrt(ratio) * duration - inRowPx) / crossed;
-  return heightPx > 0 ? heightPx : null;
-}
-
-function extend(path, row, offset, fit, forecast, duration) {
-  const isFirst = duration === null || path.age === 0;
-  const crossed = row - path.row;
-  const speed = isFirst ? fit.stepPx : fit.stepPx / duration;
-  // This step also says something about the last one, where that was in doubt.
-  const hindsight = forecast.carry * path.doubt * fit.surprise;
-  const speedBefore = path.speed + hindsight;
-  const isMeasurable = !isFirst && path.age > 1 && path.inRow && Math.abs(crossed) === 1;
-  return {
-    row,
-    offset,
-    weight: path.weight * fit.odds,
-    totalPx: path.totalPx + Math.abs(fit.stepPx) + Math.abs(speedBefore) - Math.abs(path.speed),
-    age: isFirst ? 1 : Math.min(path.age + 1, 3),
-    speed,
-    doubt: fit.doubt,
-    trend: isFirst || path.age === 1 ? 1 : trendOf(speed, speedBefore),
-    miss: missOf(path, fit.stepPx, forecast),
-    inRow: crossed === 0,
-    crossing: isMeasurable
-      ? { speedBefore, duration, inRowPx: offset - path.offset, crossed }
-      : null,
-    rowPx: !isFirst && crossed === 0 && path.crossing ? heightBetween(path.crossing, speed) : null,
-  };
+  const isForward = crossed === 0 ? inRowPx > 0 : crossed > 0;
+  path.stepPx = crossed === 0 ? inRowPx : inRowPx + crossed * rowHeight(heights);
+  path.knownPx += isForward ? inRowPx : -inRowPx;
+  path.openRows += isForward ? crossed : -crossed;
+  path.row = row;
+  path.offset = offset;
 }
 
 /** Most steps are plainly the same row moving on as forecast, and need no search. */
-function glide(path, position, duration, height, pxPerDp) {
+function glide(path, position, duration, heights, pxPerDp) {
   const offset = position - path.row * ITEM_UNITS;
-  if (offset < 0 || (offset > height.mean && offset > path.offset)) return null;
+  if (offset < 0 || (offset > heights.mean && offset > path.offset)) return false;
   const forecast = forecastStep(path, duration, pxPerDp);
   const stepPx = offset - path.offset;
   const miss = stepPx - forecast.mean;
-  if (miss * miss > forecast.variance || forecast.variance > (40 * pxPerDp) ** 2) return null;
-  const fit = { stepPx, doubt: 0, odds: 1, surprise: miss / forecast.variance };
-  return extend(path, path.row, offset, fit, forecast, duration);
+  const loosest = GLIDE_SPREAD_DP * pxPerDp;
+  if (miss * miss > forecast.variance || forecast.variance > loosest * loosest) return false;
+  extend(path, path, path.row, offset, exactFit(stepPx, forecast, 1), forecast, duration, heights);
+  return true;
 }
 
-function search(paths, position, duration, rows, height, pxPerDp) {
-  const lastRow = Math.floor(position / ITEM_UNITS);
-  const tallestPx = hasShortRows(rows) ? 0 : height.mean + 3 * Math.sqrt(height.variance);
+/** For each row that could be first now, the best way to have got there. */
+function search(paths, position, duration, heights, pxPerDp) {
+  const lastRow = itemAt(position);
+  const tallestPx = heights.mean + 3 * Math.sqrt(heights.variance);
   const forecasts = paths.map((path) => forecastStep(path, duration, pxPerDp));
   const found = [];
   for (let row = lastRow; row >= 0 && row > lastRow - MAX_ROW_ITEMS; row -= 1) {
@@ -145,28 +104,36 @@ function search(paths, position, duration, rows, height, pxPerDp) {
     let bestFit = null;
     for (let i = 0; i < paths.length; i += 1) {
       const path = paths[i];
-      if (!isUsual && (path.row !== row || tallestPx === 0)) continue;
-      const fit = fitStep(path, row, offset, forecasts[i], height, pxPerDp);
+      if (!isUsual && path.row !== row) continue;
+      const fit = fitStep(path, row, offset, forecasts[i], heights, pxPerDp);
+      if (row > path.row || (row === path.row && offset > path.offset)) {
+        fit.odds *= chanceOfReaching(offset, heights) / chanceOfReaching(path.offset, heights);
+      }
       if (best < 0 || fit.odds * path.weight > bestFit.odds * paths[best].weight) {
         best = i;
         bestFit = fit;
       }
     }
-    if (best >= 0) found.push(extend(paths[best], row, offset, bestFit, forecasts[best], duration));
-    if (tallestPx === 0) break;
+    if (best < 0) continue;
+    const next = newPath(row, position);
+    found.push(extend(next, paths[best], row, offset, bestFit, forecasts[best], duration, heights));
   }
   return found;
 }
 
-/** The paths after one more position, likeliest first. */
-export function advancePaths(paths, position, duration, rows, pxPerDp) {
-  const height = expectedHeight(rows, pxPerDp);
-  const glided = paths.length === 1 ? glide(paths[0], position, duration, height, pxPerDp) : null;
-  if (glided !== null) return [glided];
+function likeliest(paths) {
+  paths.sort((a, b) => b.weight - a.weight);
+  const top = paths[0].weight;
+  for (const path of paths) path.weight = top > 0 ? path.weight / top : 1;
+  return paths.filter((path, rank) => rank < MAX_PATHS && path.weight >= MIN_WEIGHT);
+}
 
-  const found = search(paths, position, duration, rows, height, pxPerDp);
-  found.sort((a, b) => b.weight - a.weight);
-  const top = found[0].weight;
-  for (const path of found) path.weight = top > 0 ? path.weight / top : 1;
-  return found.filter((path, rank) => rank < MAX_PATHS && path.weight >= MIN_WEIGHT);
+/** The paths after one more position, likeliest first. May change `paths` in place. */
+export function advancePaths(paths, position, duration, heights, pxPerDp) {
+  if (hasShortRows(heights)) {
+    stepShortRows(paths[0], position, heights);
+    return paths;
+  }
+  if (paths.length === 1 && glide(paths[0], position, duration, heights, pxPerDp)) return paths;
+  return likeliest(search(paths, position, duration, heights, pxPerDp));
 }

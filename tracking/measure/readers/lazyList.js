@@ -49,12 +49,19 @@ export const lazyList = {
     const position = axis === 'y' ? record.scrollY : record.scrollX;
     const view = findView(app, className, axis, position, ts);
     if (view === null) {
-      addView(app, { kind: KIND, className, axis, ts, position, list: newList(position) });
+      addView(app, {
+        kind: KIND,
+        className,
+        axis,
+        ts,
+        position,
+        list: newList(position, screen.pxPerDp),
+      });
       return null;
     }
     moveToFront(app.views, view);
     if (position === view.position) return null;
-    const elapsedMs = isSameGesture(view.ts, ts) ? ts - view.ts : null;
+    const elapsedMs = isSameGesture(view.ts, ts) ? ts - view.ts : -1;
     view.ts = ts;
     view.position = position;
     return estimated(axis, followList(view.list, position, elapsedMs, screen.pxPerDp));

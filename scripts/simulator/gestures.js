@@ -1,0 +1,56 @@
+// A gesture is the speed of the content, in pixels, on each frame of a 60 Hz display.
+
+const frames = (count, speedAt) => Array.from({ length: count }, (_, frame) => speedAt(frame));
+
+const push = (speed, count, rampFrames) =>
+  frames(count, (frame) => speed * Math.min(1, (frame + 1) / rampFrames));
+
+function exponentialGlide(speed) {
+  const count = Math.floor(Math.log(speed) / -Math.log(0.95));
+  return frames(count, (frame) => speed * 0.95 ** (frame + 1));
+}
+
+/** Keeps its speed longer than an exponential glide, then comes to a definite stop. */
+function splineGlide(speed, pxPerDp) {
+  const count = Math.round(9 * (speed / pxPerDp) ** 0.55);
+  return frames(count, (frame) => speed * (1 - (frame + 1) / count) ** 1.9);
+}
+
+/** Even drags and moderate flings, in the manner of the traces in tests/fixtures. */
+function steady(random) {
+  if (random.chance(0.35)) return push(random.whole(8, 28), random.whole(20, 50), 5);
+  const speed = random.whole(40, 130);
+  return [...push(speed, random.whole(7, 12), 5), ...exponentialGlide(speed)];
+}
+
+/** Hard flings of up to 8000 dp a second, often pushed again before they stop. */
+function brisk(random, pxPerDp) {
+  const speed = random.between(20, 133) * pxPerDp;
+  const fling = [...push(speed, random.whole(4, 8), 4), ...splineGlide(speed, pxPerDp)];
+  if (random.chance(0.65)) return fling;
+  return [...fling.slice(0, random.whole(20, 45)), 0, 0, ...brisk(random, pxPerDp)];
+}
+
+/** A finger that wavers, stalls and sometimes turns back, and may let go into a glide. */
+function wavering(random, pxPerDp) {
+  const speed = random.between(3, 22) * pxPerDp;
+  const count = random.whole(18, 90);
+  const swing = random.between(0.2, 1.2);
+  const period = random.between(25, 70);
+  const phase = random.between(0, 2 * Math.PI);
+  const drag = push(speed, count, 8).map((px, frame) => {
+    const wave = swing * Math.sin(phase + (2 * Math.PI * frame) / period);
+    return px * (1 + wave) * random.between(0.75, 1.25);
+  });
+  const release = drag.at(-1);
+  return release > pxPerDp && random.chance(0.5)
+    ? [...drag, ...splineGlide(release, pxPerDp)]
+    : drag;
+}
+
+/** `jitterMs` is how late a record may be stamped; `lateFrames`, how late a lazy list may first report. */
+export const STYLES = {
+  steady: { speeds: steady, jitterMs: 0, lateFrames: 0 },
+  brisk: { speeds: brisk, jitterMs: 4, lateFrames: 1 },
+  wavering: { speeds: wavering, jitterMs: 12, lateFrames: 5 },
+};

@@ -1,0 +1,89 @@
+// What to expect of a lazy list's row heights, from the offsets and the boundaries seen so far.
+import { areAllLow, expectHigh, newOffsets, unevenness } from './offsets.js';
+import { ITEM_UNITS } from './units.js';
+
+/** Rows in general: the guess for a list that has shown nothing yet, and the spread of odd rows. */
+const ANY_ROW_DP = 280;
+export const ANY_ROW_SPREAD_DP = 170;
+const MAX_SAMPLES = 40;
+/** A sample is an outlier this many median deviations, and dp, from the median, if few are. */
+const OUTLIER_DEVIATIONS = 9;
+const OUTLIER_DP = 14;
+const MAX_OUTLIER_SHARE = 0.3;
+/** Short rows count as mixed at this `unevenness`, or at the lower one if samples agree. */
+const PLAINLY_UNEVEN = 4.5;
+const UNEVEN = 2.5;
+/** What the offsets say of mixed short rows weighs as much as this many samples. */
+const OFFSETS_WEIGHT = 10;
+/** After this many changes of item without a high offset, rows are probably short. */
+const CALM_ITEMS = 15;
+
+const average = (values) => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
+const median = (values) => Float64Array.from(values).sort()[values.length >> 1];
+
+/** `samples` are the latest measured heights; `mean` and `variance` describe the next row. */
+export function newHeights(position, pxPerDp) {
+  const offsets = newOffsets(position);
+  const heights = { offsets, samples: [], sampleMean: 0, mean: 0, variance: 0 };
+  summarise(heights, pxPerDp);
+  return heights;
+}
+
+export const hasShortRows = (heights) => areAllLow(heights.offsets);
+
+function withoutOutliers(samples, pxPerDp) {
+  const middle = median(samples);
+  const deviation = median(samples.map((px) => Math.abs(px - middle)));
+  const limit = Math.max(OUTLIER_DEVIATIONS * deviation, OUTLIER_DP * pxPerDp);
+  const usual = samples.filter((px) => Math.abs(px - middle) <= limit);
+  return usual.length >= (1 - MAX_OUTLIER_SHARE) * samples.length ? usual : samples;
+}
+
+function summarise(heights, pxPerDp) {
+  const kept = withoutOutliers(heights.samples, pxPerDp);
+  const count = kept.length;
+  const mean = average(kept);
+  const anyVariance = (ANY_ROW_SPREAD_DP * pxPerDp) ** 2;
+  // A few samples that agree may do so by chance, so the general spread fades as they mount up.
+  const doubt = anyVariance / (1 + 3 * count ** 3);
+  const variance = average(kept.map((px) => (px - mean) ** 2)) + doubt + pxPerDp * pxPerDp;
+  const guessShare = variance / (variance + 0.5 * count * anyVariance);
+  heights.sampleMean = mean;
+  heights.mean = mean + guessShare * (ANY_ROW_DP * pxPerDp - mean);
+  heights.variance = variance;
+}
+
+export function learnHeight(heights, heightPx, pxPerDp) {
+  if (hasShortRows(heights) && heightPx > 1.2 * ITEM_UNITS) {
+    if (!expectHigh(heights.offsets)) return;
+  }
+  heights.samples.push(Math.round(heightPx));
+  if (heights.samples.length > MAX_SAMPLES) heights.samples.shift();
+  summarise(heights, pxPerDp);
+}
+
+export function forgetHeightsFrom(heights, heightPx, pxPerDp) {
+  heights.samples = heights.samples.filter((px) => px < heightPx);
+  summarise(heights, pxPerDp);
+}
+
+/** Uniform short rows are as tall as the largest offset, which is more exact than any sample. */
+function shortRowHeight({ offsets, samples, sampleMean }) {
+  const tallest = offsets.ceiling + 1;
+  const count = samples.length;
+  if (count > 0 && sampleMean > 0.9 * tallest) return tallest;
+  if (unevenness(offsets) < (count < 3 ? PLAINLY_UNEVEN : UNEVEN)) return tallest;
+  // The screen's edge falls more often in tall rows, so offsets overstate the mean a little.
+  const byOffsets = 1.85 * offsets.mean;
+  return byOffsets + ((sampleMean - byOffsets) * count) / (count + OFFSETS_WEIGHT);
+}
+
+/** The height to count for a row that went by unmeasured. */
+export const rowHeight = (heights) =>
+  hasShortRows(heights) ? shortRowHeight(heights) : heights.mean;
+
+/** The longest step that is likely to stay within one row though it changes `itemAt`. */
+export function plainStep(heights) {
+  if (hasShortRows(heights) || heights.offsets.calm > CALM_ITEMS) return 0;
+  return 0.8 * (heights.mean > ITEM_UNITS ? heights.mean : ITEM_UNITS);
+}
