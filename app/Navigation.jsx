@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { usePalette } from '../hooks/usePalette.js';
 import { useSettings } from '../hooks/useSettings.js';
 import { linking } from './linking.js';
+import { sceneLayout } from './Scene.jsx';
 import { AppScreen } from './screens/AppScreen.jsx';
 import { DayScreen } from './screens/DayScreen.jsx';
 import { LateNightScreen } from './screens/LateNightScreen.jsx';
@@ -37,6 +38,7 @@ export function Navigation({ ref }) {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        screenLayout={sceneLayout}
         initialRouteName={welcomed ? 'Tabs' : 'Welcome'}
         screenOptions={{ ...headerOptions, animation: isStill ? 'none' : 'default' }}
       >
@@ -47,7 +49,7 @@ export function Navigation({ ref }) {
         />
         <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
         <Stack.Screen name="Day" component={DayScreen} options={arcHeader(palette)} />
-        <Stack.Screen name="App" component={AppScreen} options={{ title: 'App' }} />
+        <Stack.Screen name="App" component={AppScreen} options={{ title: 'App detail' }} />
         <Stack.Screen
           name="LateNight"
           component={LateNightScreen}

@@ -1,1 +1,1 @@
-export { Preview as Root } from '../preview/Preview.jsx';
+export { Root } from '../preview/Root.jsx';

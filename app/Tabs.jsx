@@ -1,8 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from '../components/Icon.jsx';
 import { IconButton } from '../components/IconButton.jsx';
+import { TabIcon } from '../components/TabIcon.jsx';
 import { usePalette } from '../hooks/usePalette.js';
+import { sceneLayout } from './Scene.jsx';
 import { AppsScreen } from './screens/AppsScreen.jsx';
 import { HistoryScreen } from './screens/HistoryScreen.jsx';
 import { TodayScreen } from './screens/TodayScreen.jsx';
@@ -10,13 +11,14 @@ import { arcHeader, headerOptions } from './theme.js';
 
 const Tab = createBottomTabNavigator();
 const ICONS = { Today: 'chevrons-down', Apps: 'grid', History: 'bar-chart-2' };
-const TAB_BAR_HEIGHT = 64;
+const TAB_BAR_HEIGHT = 68;
 
 export function Tabs() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={sceneLayout}
       screenOptions={({ navigation, route }) => ({
         ...headerOptions,
         headerRightContainerStyle: { paddingRight: 4 },
@@ -28,14 +30,13 @@ export function Tabs() {
             onPress={() => navigation.navigate('Settings')}
           />
         ),
-        tabBarIcon: ({ focused }) => (
-          <Icon name={ICONS[route.name]} tone={focused ? 'onHome' : 'tabIdle'} />
-        ),
+        tabBarIcon: ({ focused }) => <TabIcon name={ICONS[route.name]} focused={focused} />,
         tabBarInactiveTintColor: palette.tabIdle,
-        tabBarActiveBackgroundColor: palette.arc,
+        tabBarIconStyle: { width: 64, height: 32 },
+        tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontSize: 14, lineHeight: 20 },
         tabBarAllowFontScaling: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 4 },
       })}
     >
       <Tab.Screen name="Today" component={TodayScreen} options={arcHeader(palette)} />

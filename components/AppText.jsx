@@ -18,6 +18,8 @@ const TONES = {
   link: 'text-link',
   error: 'text-error',
   danger: 'text-danger',
+  home: 'text-home',
+  card: 'text-card',
   onHome: 'text-onHome',
   onHomeSoft: 'text-onHomeSoft',
   onNotice: 'text-onNotice',
@@ -25,5 +27,5 @@ const TONES = {
 };
 
 export function AppText({ variant = 'body', tone = 'ink', className = '', ...props }) {
-  return <Text className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
+  return <Text className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${className}`} {...props} />;
 }

@@ -5,7 +5,7 @@ import { Icon } from './Icon.jsx';
 const KINDS = {
   primary: { ground: 'bg-fill', tone: 'onHome' },
   quiet: { ground: '', tone: 'link' },
-  homePrimary: { ground: 'bg-card', tone: 'ink' },
+  homePrimary: { ground: 'bg-onHome', tone: 'home' },
   homeQuiet: { ground: '', tone: 'onHomeSoft' },
   dangerPrimary: { ground: 'bg-onDanger', tone: 'danger' },
   dangerQuiet: { ground: '', tone: 'onDanger' },

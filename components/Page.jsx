@@ -6,7 +6,7 @@ export function Page({ onHome = false, children }) {
   const style = usePageStyle();
   return (
     <View className={`flex-1 ${onHome ? 'bg-home' : 'bg-page'}`}>
-      <ScrollView>
+      <ScrollView tabIndex={0}>
         <View className="gap-4" style={style}>
           <StatusBanner />
           {children}

@@ -9,10 +9,10 @@ export function Point({ icon, title, text }) {
     <Card>
       <View className="gap-1">
         <View className="flex-row items-center justify-between gap-3">
-          <AppText role="heading" aria-level={2} variant="title" className="shrink">
+          <AppText role="heading" aria-level={2} variant="label" className="shrink">
             {title}
           </AppText>
-          <Icon name={icon} size={28} />
+          <Icon name={icon} />
         </View>
         <AppText variant="small" tone="muted">
           {text}

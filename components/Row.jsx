@@ -42,7 +42,7 @@ export function Row({
 
   if (!onPress) {
     return (
-      <View accessible className={ROW}>
+      <View accessible testID="row" className={ROW}>
         {content}
       </View>
     );

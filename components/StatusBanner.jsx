@@ -6,7 +6,7 @@ import { Notice } from './Notice.jsx';
 const NOTICES = {
   off: {
     title: 'Tracking is off',
-    text: 'Grant Accessibility to start measuring.',
+    text: 'Tap to grant Accessibility.',
     screen: 'Welcome',
   },
   stalled: {

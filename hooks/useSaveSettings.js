@@ -13,8 +13,8 @@ export function useSaveSettings({ showsOwnError = false } = {}) {
     scope: { id: 'settings' },
     meta: { failure: 'That change was not saved', showsOwnError },
     mutationFn: (patch) => tracker.saveSettings(patch),
-    onMutate(patch) {
-      client.cancelQueries({ queryKey }, { revert: false });
+    async onMutate(patch) {
+      await client.cancelQueries({ queryKey });
       client.setQueryData(queryKey, (settings) => ({ ...settings, ...patch }));
     },
     onSettled() {

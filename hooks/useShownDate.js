@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 
 const isDate = (text) => /^2\d{3}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
 

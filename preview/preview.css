@@ -203,3 +203,16 @@
     }
   }
 }
+
+/* Delayed, so that it does not flash while an only tab takes its turn. */
+.waiting {
+  margin: auto;
+  padding: 16px;
+  animation: appear 0s 0.5s backwards;
+}
+
+@keyframes appear {
+  from {
+    visibility: hidden;
+  }
+}

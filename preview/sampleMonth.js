@@ -9,8 +9,8 @@ const DAYS = 30;
 const HABITS = [
   { at: 10, minutes: 14, chance: 0.6, scroll: SAMPLES.clips },
   { at: 35, minutes: 7, chance: 0.4, scroll: SAMPLES.forum },
-  { wake: 2, minutes: 6, chance: 0.9, scroll: SAMPLES.photos },
-  { wake: 25, minutes: 4, chance: 0.8, scroll: SAMPLES.news, estimated: true },
+  { wake: 2, minutes: 6, chance: 1, scroll: SAMPLES.photos },
+  { wake: 25, minutes: 4, chance: 1, scroll: SAMPLES.news, estimated: true },
   { at: 750, minutes: 3, chance: 1, type: SAMPLES.chat },
   { at: 780, minutes: 8, chance: 0.8, scroll: SAMPLES.forum },
   { at: 1100, minutes: 3, chance: 0.7, type: SAMPLES.chat },
@@ -49,7 +49,7 @@ function* dayRecords(midnight, random) {
 /** Feeds an invented month through the recorder, so it is measured like any other scrolling. */
 export async function loadSampleMonth() {
   const now = clock.now();
-  const random = seededRandom(20_260_101);
+  const random = seededRandom(2026);
   for (let back = DAYS - 1; back >= 0; back -= 1) {
     for (const record of dayRecords(startOfDay(subDays(now, back)), random)) {
       if (record.ts < now) recorder.record(record);

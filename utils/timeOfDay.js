@@ -1,5 +1,5 @@
 import { UTCDate } from '@date-fns/utc';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { minutesOf } from './dates.js';
 
 /** Shows a stored 'HH:mm' time on a 12- or 24-hour clock. */

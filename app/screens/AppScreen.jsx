@@ -33,7 +33,13 @@ export function AppScreen({ route: { params: app } }) {
     <Page>
       <View className="flex-row items-center gap-3">
         <AppIcon app={app} />
-        <AppText role="heading" aria-level={2} variant="title" className="flex-1 text-left">
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="title"
+          numberOfLines={3}
+          className="flex-1 text-left"
+        >
           {app.appLabel}
         </AppText>
       </View>

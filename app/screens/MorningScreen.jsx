@@ -38,7 +38,11 @@ export function MorningScreen() {
                   field="firstHourMm"
                 />
               )}
-              <AppText variant="small" tone="muted">
+              <AppText
+                variant="small"
+                tone="muted"
+                className={mornings.length ? '' : 'text-center'}
+              >
                 {`You count as awake when you first use the phone between ${formats.time('04:00')} and ${formats.time('13:00')}, after 3 hours without it.`}
               </AppText>
               {tracked.length > 0 && (

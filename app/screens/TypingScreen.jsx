@@ -33,7 +33,7 @@ export function TypingScreen() {
     <Page>
       <Loaded query={query}>
         {({ days, tracked }) =>
-          tracked.length === 0 ? (
+          SERIES.every(({ field }) => totalOf(days, field) === 0) ? (
             <EmptyState
               icon="edit-3"
               text="Nothing to compare yet. Type or scroll in another app."

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText.jsx';
-import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
+import { IconButton } from '../../components/IconButton.jsx';
 import { Loaded } from '../../components/Loaded.jsx';
 import { SearchField } from '../../components/SearchField.jsx';
 import { ExclusionRow } from '../../components/settings/ExclusionRow.jsx';
@@ -44,7 +44,7 @@ export function ExcludedAppsSheet({ navigation }) {
           <AppText role="heading" variant="title" className="shrink">
             Excluded apps
           </AppText>
-          <Button label="Done" onPress={() => navigation.goBack()} />
+          <IconButton icon="check" label="Done" tone="link" onPress={() => navigation.goBack()} />
         </View>
         <SearchField label="Search apps" onChange={setSearch} />
       </View>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { usePalette } from '../../hooks/usePalette.js';
 import { fonts } from '../../theme/fonts.js';
 import { shortDate } from '../../utils/labels.js';
@@ -8,7 +9,7 @@ import { largestOf } from '../../utils/totals.js';
 import { AppText } from '../AppText.jsx';
 
 const HEIGHT = 140;
-const AXIS_WIDTH = 48;
+const AXIS_WIDTH = 52;
 const STUB = 2;
 const BAR_SHARE = 0.7;
 
@@ -43,30 +44,33 @@ export function DayChart({ label, days, series, axisFor }) {
       aria-label={`Bar chart of ${label}, ${first} to ${last}. The values are listed below.`}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <View className="pointer-events-none h-[164px] overflow-hidden">
+      <View className="pointer-events-none h-[160px] overflow-hidden">
         {plotWidth > 0 && (
-          <BarChart
-            data={bars}
-            width={plotWidth}
-            height={HEIGHT}
-            maxValue={HEIGHT}
-            barWidth={(dayWidth - gap) / series.length}
-            spacing={gap}
-            initialSpacing={gap / 2}
-            endSpacing={0}
-            barBorderTopLeftRadius={2}
-            barBorderTopRightRadius={2}
-            noOfSections={axis.labels.length - 1}
-            yAxisLabelTexts={axis.labels}
-            yAxisLabelWidth={axisWidth}
-            yAxisTextStyle={{ fontFamily: fonts.body, fontSize: 13, color: palette.muted }}
-            yAxisThickness={0}
-            xAxisColor={palette.line}
-            rulesColor={palette.line}
-            rulesType="solid"
-            disablePress
-            disableScroll
-          />
+          <Animated.View entering={FadeIn}>
+            <BarChart
+              data={bars}
+              width={plotWidth}
+              height={HEIGHT}
+              maxValue={HEIGHT}
+              barWidth={(dayWidth - gap) / series.length}
+              spacing={gap}
+              initialSpacing={gap / 2}
+              endSpacing={0}
+              barBorderTopLeftRadius={2}
+              barBorderTopRightRadius={2}
+              noOfSections={axis.labels.length - 1}
+              yAxisLabelTexts={axis.labels}
+              yAxisLabelWidth={axisWidth}
+              yAxisTextStyle={{ fontFamily: fonts.body, fontSize: 13, color: palette.muted }}
+              yAxisLabelContainerStyle={{ justifyContent: 'flex-end', paddingRight: 6 }}
+              yAxisThickness={0}
+              xAxisColor={palette.line}
+              rulesColor={palette.line}
+              rulesType="solid"
+              disablePress
+              disableScroll
+            />
+          </Animated.View>
         )}
       </View>
       <View className="flex-row justify-between" style={{ marginLeft: axisWidth }}>

@@ -7,7 +7,7 @@ import { SplitBar } from '../charts/SplitBar.jsx';
 import { Figure } from '../Figure.jsx';
 import { HabitCard } from './HabitCard.jsx';
 
-/** The cards of Today and of a past day. Today's lead to screens that follow the date. */
+/** The cards of Today and of a past day. Those of Today pass no date, so their screens turn over too. */
 export function HabitCards({ day, night }) {
   const navigation = useNavigation();
   const formats = useFormats();

@@ -8,7 +8,7 @@ export function OdometerGlyph({ children }) {
     <Text
       allowFontScaling={false}
       className="text-center font-display text-[70px] text-onHome"
-      style={{ height: GLYPH_HEIGHT, lineHeight: GLYPH_HEIGHT }}
+      style={{ height: GLYPH_HEIGHT, lineHeight: GLYPH_HEIGHT, fontVariant: ['tabular-nums'] }}
     >
       {children}
     </Text>

@@ -12,8 +12,8 @@ export function LateWindowSection() {
     <Section title="Late-night window">
       <TimeRow title="Starts" value={lateStart} onChange={(time) => save({ lateStart: time })} />
       <TimeRow title="Ends" value={lateEnd} onChange={(time) => save({ lateEnd: time })} />
-      <View className="px-4 py-3">
-        <AppText aria-live="polite" variant="small" tone={error ? 'error' : 'muted'}>
+      <View aria-live="polite" className="px-4 py-3">
+        <AppText variant="small" tone={error ? 'error' : 'muted'}>
           {error ? `Not saved. ${error.message}` : 'A change applies from now on.'}
         </AppText>
       </View>

@@ -4,7 +4,7 @@ import { AppText } from '../AppText.jsx';
 
 /** The label widens the switch's touch target. Screen readers and keyboards use the switch. */
 export function SwitchRow({ title, detail, value, disabled = false, onChange }) {
-  const { accent, grip, link, muted } = usePalette();
+  const { accent, grip, link, onHome } = usePalette();
   return (
     <View className="flex-row items-center pr-4">
       <Pressable
@@ -21,7 +21,7 @@ export function SwitchRow({ title, detail, value, disabled = false, onChange }) 
       <Switch
         accessibilityLabel={title}
         trackColor={{ false: grip, true: accent }}
-        thumbColor={value ? link : muted}
+        thumbColor={value ? link : onHome}
         activeThumbColor={link}
         value={value}
         disabled={disabled}

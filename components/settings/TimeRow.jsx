@@ -1,10 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useFormats } from '../../hooks/useFormats.js';
 import { Row } from '../Row.jsx';
 
 /** A day on which no zone changes its clocks, so that every time exists. */
-const ORDINARY_DAY = new Date(2001, 0, 10);
+const ORDINARY_DAY = '2001-01-10';
 
 /** Edits an 'HH:mm' time in Android's own time picker. */
 export function TimeRow({ title, value, onChange }) {
@@ -13,7 +13,7 @@ export function TimeRow({ title, value, onChange }) {
     DateTimePickerAndroid.open({
       mode: 'time',
       is24Hour: formats.uses24Hours,
-      value: parse(value, 'HH:mm', ORDINARY_DAY),
+      value: new Date(`${ORDINARY_DAY}T${value}`),
       onValueChange: (_event, date) => onChange(format(date, 'HH:mm')),
     });
   return <Row title={title} value={formats.time(value)} onPress={pick} />;

@@ -6,8 +6,8 @@ import { Icon } from '../Icon.jsx';
 const PROMISES = [
   {
     icon: 'activity',
-    title: 'What Accessibility is used for',
-    text: 'To record how far you scroll, when you type, in which app, and when the screen turns on, off or unlocks. It does so even while this app is closed.',
+    title: 'What is recorded',
+    text: 'Through Accessibility, even with this app closed: how far you scroll, when you type, in which app, and when the screen turns on, off or unlocks.',
   },
   {
     icon: 'eye-off',

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { AppText } from '../AppText.jsx';
+import { Arc } from '../Arc.jsx';
 
 const HELP = {
   off: {
@@ -22,20 +23,26 @@ const HELP = {
 export function PermissionHelp({ service }) {
   const { title, steps } = HELP[service];
   return (
-    <View aria-live="polite" className="gap-2 rounded bg-notice p-4">
-      <AppText role="heading" aria-level={2} variant="title" tone="onNotice">
-        {title}
-      </AppText>
-      {steps.map((step, index) => (
-        <View key={step} accessible className="flex-row gap-2">
-          <AppText variant="smallLabel" tone="onNotice" className="min-w-4">
-            {`${index + 1}.`}
-          </AppText>
-          <AppText variant="small" tone="onNotice" className="flex-1">
-            {step}
+    <>
+      <Arc>
+        <View aria-live="polite">
+          <AppText role="heading" variant="figure" tone="onHome" className="text-center">
+            {title}
           </AppText>
         </View>
-      ))}
-    </View>
+      </Arc>
+      <View className="gap-2 rounded bg-notice p-4">
+        {steps.map((step, index) => (
+          <View key={step} accessible className="flex-row gap-2">
+            <AppText variant="smallLabel" tone="onNotice">
+              {`${index + 1}.`}
+            </AppText>
+            <AppText variant="small" tone="onNotice" className="flex-1">
+              {step}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
