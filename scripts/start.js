@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import open from 'open';
-import { exportApp, serve } from './webBuild.js';
+import { exportApp, serve } from './builds.js';
 
 const BUILD = fileURLToPath(new URL('../dist/web', import.meta.url));
 

@@ -25,5 +25,6 @@ export async function exportApp(platform, directory, ...flags) {
 export async function serve(directory, port) {
   const server = createServer(sirv(directory, { single: true, etag: true }));
   await once(server.listen(port, '127.0.0.1'), 'listening');
-  return { server, url: `http://127.0.0.1:${server.address().port}` };
+  const bound = server.address();
+  return { server, url: `http://${bound.address}:${bound.port}` };
 }
