@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import Sqlite from 'better-sqlite3';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { CLIPS, createPhone, flip, isOn, nextTick, odometer, pass, tap } from './support/phone.jsx';
+
+const diskFull = () => Promise.reject(new Error('The disk is full.'));
+
+const alterDatabase = (phone, sql) => new Sqlite(phone.databasePath).exec(sql).close();
+
+test('a lasting failure to save is shown, and clears with nothing lost', async () => {
+  const phone = await createPhone();
+  await phone.open();
+  alterDatabase(
+    phone,
+    "CREATE TRIGGER full BEFORE INSERT ON dayStat BEGIN SELECT RAISE(ABORT, 'full'); END",
+  );
+  await phone.scroll(CLIPS, 3000);
+
+  await pass(16_000);
+  expect(screen.getByText('New scrolling is not being saved')).toBeOnTheScreen();
+
+  alterDatabase(phone, 'DROP TRIGGER full');
+  await nextTick();
+  expect(screen.queryByText('New scrolling is not being saved')).toBeNull();
+  expect(odometer()).toBe('3.0 m');
+});
+
+test('a damaged database is explained and kept until the user deletes it', async () => {
+  const phone = await createPhone();
+  await phone.scroll(CLIPS, 3000);
+  await phone.tracker.tick();
+  await phone.tracker.close();
+  const rubbish = 'not a database '.repeat(100);
+  writeFileSync(phone.databasePath, rubbish);
+  phone.startProcess();
+  await phone.open();
+
+  expect(screen.getByText('Your history will not open')).toBeOnTheScreen();
+  expect(screen.getByText('3.0 m all time')).toBeOnTheScreen();
+  expect(readFileSync(phone.databasePath, 'utf8')).toBe(rubbish);
+
+  await tap('Settings');
+  await tap('Delete all data');
+  await tap('Delete everything');
+  await phone.back();
+  expect(screen.queryByText('Your history will not open')).toBeNull();
+  expect(odometer()).toBe('0 cm');
+});
+
+test('a database from a newer version asks for an update', async () => {
+  const phone = await createPhone();
+  await phone.tracker.close();
+  alterDatabase(phone, 'PRAGMA user_version = 999');
+  phone.startProcess();
+  await phone.open();
+
+  expect(screen.getByText('Your history is from a newer version')).toBeOnTheScreen();
+});
+
+test('paused recording is shown', async () => {
+  const phone = await createPhone();
+  await phone.open();
+  phone.recorder.status = async () => ({ service: 'running', paused: true });
+
+  await nextTick();
+
+  expect(screen.getByText('Recording paused')).toBeOnTheScreen();
+});
+
+test('a screen shows that it is loading, then that it failed, and can try again', async () => {
+  const phone = await createPhone();
+  await phone.open();
+  let fail;
+  jest
+    .spyOn(phone.tracker, 'nightApps')
+    .mockReturnValueOnce(new Promise((_resolve, reject) => (fail = reject)));
+
+  await tap(/Late night/);
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  fail(new Error('I/O error'));
+  await pass(100);
+  await tap('Try again');
+
+  expect(screen.getByText(/No late-night scrolling/)).toBeOnTheScreen();
+});
+
+test('a setting that could not be saved says so and goes back', async () => {
+  const phone = await createPhone();
+  await phone.open();
+  await tap('Settings');
+  jest.spyOn(phone.keyValues, 'setItem').mockImplementation(diskFull);
+
+  await flip('Allow internet', true);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('That change was not savedThe disk is full.');
+  expect(isOn('Allow internet')).toBe(false);
+});
+
+test('a deletion that fails says so and leaves the question open', async () => {
+  const phone = await createPhone();
+  await phone.open();
+  await tap('Settings');
+  await tap('Delete all data');
+  jest.spyOn(phone.recorder, 'wipeJournal').mockImplementation(diskFull);
+
+  await tap('Delete everything');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Your data was not deleted/);
+  expect(phone.route()).toBe('DeleteData');
+});

@@ -1,0 +1,118 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
+import {
+  CLIPS,
+  createPhone,
+  flip,
+  isOn,
+  odometer,
+  pickTime,
+  settle,
+  tap,
+} from './support/phone.jsx';
+
+const row = (name) => screen.getByRole('button', { name });
+
+async function openSettings(options) {
+  const phone = await createPhone(options);
+  await phone.open();
+  await tap('Settings');
+  return phone;
+}
+
+test('switches and times are stored', async () => {
+  const phone = await openSettings();
+
+  await flip('Roast me while I scroll', true);
+  await flip('Morning report', true);
+  await flip('Allow internet', true);
+  await pickTime(/Report time/, 7, 5);
+  await pickTime(/Starts/, 23, 0);
+
+  expect(await phone.tracker.settings()).toMatchObject({
+    liveRoasts: true,
+    liveRoastsOffered: true,
+    morningReport: true,
+    internetAllowed: true,
+    morningTime: '07:05',
+    lateStart: '23:00',
+  });
+});
+
+test('a window that starts when it ends is refused beside the field', async () => {
+  await openSettings();
+
+  await pickTime(/Starts/, 5, 0);
+
+  expect(screen.getByText(/Not saved.*different times/)).toBeOnTheScreen();
+  expect(row(/Starts/)).toHaveTextContent(/00:00/);
+});
+
+test('times follow the phone’s clock setting, also when it changes', async () => {
+  const phone = await openSettings();
+  expect(row(/Report time/)).toHaveTextContent(/08:30(?! AM)/);
+
+  await phone.leaveAnd(() => getCalendars.mockReturnValue([{ uses24hourClock: false }]));
+  await tap(/Starts/);
+
+  expect(row(/Starts/)).toHaveTextContent(/12:00 AM/);
+  expect(DateTimePickerAndroid.open.mock.lastCall[0]).toMatchObject({
+    is24Hour: false,
+    value: new Date(2001, 0, 10, 0, 0),
+  });
+});
+
+test('a permission withdrawn while away turns the switch off, with a note', async () => {
+  const phone = await openSettings({ settings: { welcomed: true, midnightSummary: true } });
+  expect(isOn('Midnight summary')).toBe(true);
+
+  await phone.leaveAnd(() => phone.notifier.setPermission('denied'));
+
+  expect(isOn('Midnight summary')).toBe(false);
+  expect(row(/Notifications are blocked/)).toBeOnTheScreen();
+});
+
+test('apps are found by name, and ticking one again includes it', async () => {
+  const phone = await openSettings();
+  phone.recorder.install({ packageName: 'org.example.cafe', label: 'Café Finder' });
+  await tap(/Excluded apps/);
+  await settle();
+
+  fireEvent.changeText(screen.getByLabelText('Search apps'), ' CAFE ');
+  expect(screen.getAllByRole('checkbox')).toHaveLength(1);
+  await tap('Café Finder', 'checkbox');
+  fireEvent.changeText(screen.getByLabelText('Search apps'), 'zzz');
+  expect(screen.getByText(/No app by that name/)).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Search apps'), '');
+  await tap('Notes', 'checkbox');
+  await tap('Clips', 'checkbox');
+  await tap('Notes', 'checkbox');
+  await tap('Done');
+
+  expect(row(/Excluded apps/)).toHaveTextContent(/2 apps/);
+  expect((await phone.tracker.settings()).excludedPackages).toEqual([
+    'org.example.cafe',
+    CLIPS.packageName,
+  ]);
+});
+
+test('declining to delete keeps everything', async () => {
+  const phone = await openSettings();
+  await phone.leaveAnd(() => phone.scroll(CLIPS, 2000));
+
+  await tap('Delete all data');
+  await tap('Keep my data');
+  await phone.back();
+
+  expect(odometer()).toBe('2.0 m');
+});
+
+test('damaged records are counted in Settings', async () => {
+  const phone = await openSettings();
+  expect(screen.queryByText(/damaged/)).toBeNull();
+
+  await phone.leaveAnd(() => phone.recorder.record({ type: 'scroll', packageName: 7 }));
+
+  expect(screen.getByText('1 damaged record skipped')).toBeOnTheScreen();
+});
