@@ -1,0 +1,35 @@
+import axe from 'axe-core';
+
+/** Runs in the page: controls under 48 px, and text that leaves the screen sideways. */
+function layoutFaults() {
+  const main = document.querySelector('main');
+  const edge = main.getBoundingClientRect();
+  const inFront = (selector) =>
+    [...main.querySelectorAll(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+    );
+  const small = inFront('button, [role=radio], [role=checkbox], [role=tab]').filter((control) => {
+    const { width, height } = control.getBoundingClientRect();
+    return Math.min(width, height) < 47.5;
+  });
+  const cut = inFront('[dir=auto]').filter((text) => {
+    const { left, right } = text.getBoundingClientRect();
+    return left < edge.left - 1 || right > edge.right + 1;
+  });
+  return [
+    ...small.map((control) => `Too small to tap: ${control.ariaLabel ?? control.textContent}`),
+    ...cut.map((text) => `Off the screen: ${text.textContent}`),
+  ];
+}
+
+/** What is wrong with the screen now showing, by axe's WCAG A and AA rules and by its layout. */
+export async function audit(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] }),
+  );
+  return [
+    ...violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+    ...(await page.evaluate(layoutFaults)),
+  ];
+}

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { chromium } from 'playwright-core';
+
+const START = fileURLToPath(new URL('../../scripts/start.js', import.meta.url));
+const LOCAL_HOUR = 22;
+
+/** Runs what `npm start` runs, on a free port. */
+async function startServer() {
+  const server = spawn(process.execPath, [START, '--no-open', '--port', '0'], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  for await (const line of createInterface(server.stdout)) {
+    const [url] = line.match(/http:\S+/) ?? [];
+    if (url) return { url, stop: () => server.kill() };
+  }
+  throw new Error('The app did not start.');
+}
+
+export function launchChromium() {
+  const executablePath = process.env.PATH.split(delimiter)
+    .map((folder) => join(folder, 'chromium'))
+    .find(existsSync);
+  assert.ok(executablePath, 'These tests need `chromium` on the PATH.');
+  return chromium.launch({ executablePath });
+}
+
+/** A zone in which it is now late evening, so that no test meets midnight or an empty sample day. */
+export const HOURS_AHEAD = ((LOCAL_HOUR - new Date().getUTCHours() + 35) % 24) - 11;
+const ZONE = `Etc/GMT${HOURS_AHEAD > 0 ? '-' : '+'}${Math.abs(HOURS_AHEAD)}`;
+
+/**
+ * A first visit in a fresh profile. `faults` collects console errors, exceptions and requests to
+ * any other origin, which are also blocked.
+ */
+export async function visit(browser, url, { journal, ...options } = {}) {
+  const context = await browser.newContext({
+    viewport: { width: 1200, height: 900 },
+    locale: 'en-US',
+    timezoneId: ZONE,
+    ...options,
+  });
+  const faults = [];
+  await context.route(
+    (address) => address.origin !== url,
+    (route) => {
+      faults.push(`Request to ${route.request().url()}`);
+      return route.abort();
+    },
+  );
+  if (journal) {
+    const lines = journal.map((record) => `${JSON.stringify(record)}\n`).join('');
+    await context.addInitScript((text) => localStorage.setItem('journal:1', text), lines);
+  }
+  const page = await context.newPage();
+  page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+  page.on('pageerror', (error) => faults.push(error.stack));
+  await page.goto(url);
+
+  const app = page.getByRole('main');
+  return {
+    page,
+    app,
+    rest: page.getByRole('complementary'),
+    faults,
+    tap: (name, role = 'button') => app.getByRole(role, { name }).first().click(),
+    back: () => app.getByRole('link', { name: /back$/i }).click(),
+    odometerReads: (text) => app.getByRole('heading', { name: `${text} scrolled` }).waitFor(),
+  };
+}
+
+export async function startPreview() {
+  const browser = await launchChromium();
+  const { url, stop } = await startServer().catch(async (error) => {
+    await browser.close();
+    throw error;
+  });
+  return {
+    url,
+    visit: (options) => visit(browser, url, options),
+    async stop() {
+      stop();
+      await browser.close();
+    },
+  };
+}
+
+/** Loads the sample month in a window too narrow to show the stand-in beside the app. */
+export async function loadSample({ page, rest }) {
+  await page.getByRole('button', { name: 'Other apps' }).click();
+  await rest.getByRole('button', { name: 'Load a sample month' }).click();
+  await rest.getByRole('button', { name: 'Sample month loaded' }).waitFor({ timeout: 120_000 });
+  await page.getByRole('button', { name: 'Back to the app' }).click();
+}
