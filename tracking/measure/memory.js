@@ -49,7 +49,7 @@ function newApp(name) {
 /** Every view has a `kind` (the piece that owns it), a `className` and an `axis`. */
 export const addView = (app, view) => addToFront(app.views, view, MAX_VIEWS_PER_APP);
 
-export const isViewOf = (view, kind, className, axis) =>
+const isViewOf = (view, kind, className, axis) =>
   view.kind === kind && view.className === className && view.axis === axis;
 
 export function latestView(app, kind, className, axis) {
@@ -63,7 +63,8 @@ export function latestView(app, kind, className, axis) {
 /** The view that was last seen closest to `position`, among those with this `range` if given. */
 export function nearestView(app, kind, className, axis, position, range) {
   let nearest = null;
-  for (const view of app.views) {
+  for (let i = 0; i < app.views.length; i += 1) {
+    const view = app.views[i];
     if (!isViewOf(view, kind, className, axis)) continue;
     if (range !== undefined && view.range !== range) continue;
     if (!nearest || Math.abs(view.position - position) < Math.abs(nearest.position - position)) {

@@ -13,7 +13,8 @@ const fewestColumns = (leap, reach) =>
   Math.ceil((leap + Math.max(reach - LEAP_TOLERANCE, 1)) / ITEM_UNITS);
 
 export function noteReach(watch, position) {
-  watch.reach = Math.max(watch.reach, position % ITEM_UNITS);
+  const offset = position % ITEM_UNITS;
+  if (offset > watch.reach) watch.reach = offset;
 }
 
 /** Takes each boundary that was found, and revises `watch.columns`. */

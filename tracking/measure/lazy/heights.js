@@ -1,5 +1,5 @@
 // What to expect of a lazy list's row heights, from the offsets and the boundaries seen so far.
-import { areAllLow, expectHigh, newOffsets, unevenness } from './offsets.js';
+import { areAllLow, expectHigh, newOffsets, noteOffset, unevenness } from './offsets.js';
 import { ITEM_UNITS } from './units.js';
 
 /** Rows in general: the guess for a list that has shown nothing yet, and the spread of odd rows. */
@@ -21,15 +21,25 @@ const CALM_ITEMS = 15;
 const average = (values) => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
 const median = (values) => Float64Array.from(values).sort()[values.length >> 1];
 
-/** `samples` are the latest measured heights; `mean` and `variance` describe the next row. */
+/**
+ * `samples` are the latest measured heights, and `mean` and `variance` describe the next row.
+ * `rowPx` is the height to count for a row that went by unmeasured.
+ */
 export function newHeights(position, pxPerDp) {
   const offsets = newOffsets(position);
-  const heights = { offsets, samples: [], sampleMean: 0, mean: 0, variance: 0 };
+  const heights = {
+    offsets,
+    samples: [],
+    unread: 0,
+    sampleMean: 0,
+    mean: 0,
+    variance: 0,
+    isShort: true,
+    rowPx: 0,
+  };
   summarise(heights, pxPerDp);
   return heights;
 }
-
-export const hasShortRows = (heights) => areAllLow(heights.offsets);
 
 function withoutOutliers(samples, pxPerDp) {
   const middle = median(samples);
@@ -51,15 +61,20 @@ function summarise(heights, pxPerDp) {
   heights.sampleMean = mean;
   heights.mean = mean + guessShare * (ANY_ROW_DP * pxPerDp - mean);
   heights.variance = variance;
+  heights.unread = 0;
+  settle(heights);
 }
 
 export function learnHeight(heights, heightPx, pxPerDp) {
-  if (hasShortRows(heights) && heightPx > 1.2 * ITEM_UNITS) {
+  if (heights.isShort && heightPx > 1.2 * ITEM_UNITS) {
     if (!expectHigh(heights.offsets)) return;
   }
   heights.samples.push(Math.round(heightPx));
   if (heights.samples.length > MAX_SAMPLES) heights.samples.shift();
-  summarise(heights, pxPerDp);
+  // One more sample among many changes little, and summarising is slow.
+  heights.unread += 1;
+  if (heights.unread * 6 >= heights.samples.length) summarise(heights, pxPerDp);
+  else settle(heights);
 }
 
 export function forgetHeightsFrom(heights, heightPx, pxPerDp) {
@@ -78,12 +93,20 @@ function shortRowHeight({ offsets, samples, sampleMean }) {
   return byOffsets + ((sampleMean - byOffsets) * count) / (count + OFFSETS_WEIGHT);
 }
 
-/** The height to count for a row that went by unmeasured. */
-export const rowHeight = (heights) =>
-  hasShortRows(heights) ? shortRowHeight(heights) : heights.mean;
+function settle(heights) {
+  heights.isShort = areAllLow(heights.offsets);
+  heights.rowPx = heights.isShort ? shortRowHeight(heights) : heights.mean;
+}
+
+export function learnOffset(heights, from, to, pxPerDp) {
+  const wasShort = heights.isShort;
+  noteOffset(heights.offsets, from, to);
+  settle(heights);
+  if (heights.isShort && !wasShort) forgetHeightsFrom(heights, ITEM_UNITS, pxPerDp);
+}
 
 /** The longest step that is likely to stay within one row though it changes `itemAt`. */
 export function plainStep(heights) {
-  if (hasShortRows(heights) || heights.offsets.calm > CALM_ITEMS) return 0;
+  if (heights.isShort || heights.offsets.calm > CALM_ITEMS) return 0;
   return 0.8 * (heights.mean > ITEM_UNITS ? heights.mean : ITEM_UNITS);
 }

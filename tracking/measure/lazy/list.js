@@ -2,15 +2,7 @@
 import { clamp } from '../screen.js';
 import { newBoundaryWatch, watchBoundaries } from './boundaries.js';
 import { asListPosition, newColumnWatch, noteReach, watchColumns } from './columns.js';
-import {
-  forgetHeightsFrom,
-  hasShortRows,
-  learnHeight,
-  newHeights,
-  plainStep,
-  rowHeight,
-} from './heights.js';
-import { noteOffset } from './offsets.js';
+import { forgetHeightsFrom, learnOffset, learnHeight, newHeights, plainStep } from './heights.js';
 import { advancePaths, firstPaths } from './paths.js';
 import { ITEM_UNITS } from './units.js';
 
@@ -39,9 +31,10 @@ export function newList(position, pxPerDp) {
   return list;
 }
 
-const durationOf = (elapsedMs) => (elapsedMs < 0 ? null : Math.max(elapsedMs, MIN_STEP_MS) / 100);
+const durationOf = (elapsedMs) =>
+  elapsedMs < 0 ? null : (elapsedMs > MIN_STEP_MS ? elapsedMs : MIN_STEP_MS) / 100;
 
-const totalPx = ({ paths, heights }) => paths[0].knownPx + paths[0].openRows * rowHeight(heights);
+const totalPx = ({ paths, heights }) => paths[0].knownPx + paths[0].openRows * heights.rowPx;
 
 function startPaths(list, position) {
   list.paths = firstPaths(asListPosition(position, list.grid), list.heights);
@@ -73,10 +66,9 @@ function learnBoundary({ heights, grid }, boundary, pxPerDp) {
 /** Takes in what a step shows of the rows; true if that overturns how they were being read. */
 function study(list, position, duration, pxPerDp) {
   const { heights, grid, position: from } = list;
-  const wasShort = hasShortRows(heights);
+  const wasShort = heights.isShort;
   const { columns } = grid;
-  noteOffset(heights.offsets, from, position);
-  if (!wasShort && hasShortRows(heights)) forgetHeightsFrom(heights, ITEM_UNITS, pxPerDp);
+  learnOffset(heights, from, position, pxPerDp);
   noteReach(grid, position);
   const boundary = watchBoundaries(
     list.boundaries,
@@ -87,7 +79,7 @@ function study(list, position, duration, pxPerDp) {
     pxPerDp,
   );
   if (boundary !== null) learnBoundary(list, boundary, pxPerDp);
-  return wasShort !== hasShortRows(heights) || grid.columns !== columns;
+  return wasShort !== heights.isShort || grid.columns !== columns;
 }
 
 /** Brings the reading of the steps so far up to date with what is now known of the rows. */
@@ -95,11 +87,11 @@ function revise(list, isOverturned, pxPerDp) {
   const isOpeningFull = list.opening?.steps.length === 2 * OPENING_STEPS;
   if (list.opening !== null && (isOverturned || isOpeningFull)) {
     rereadOpening(list, pxPerDp);
-    if (isOpeningFull) list.opening = null;
   } else if (isOverturned) {
     startPaths(list, list.position);
     list.totalPx = 0;
   }
+  if (isOpeningFull) list.opening = null;
   const revisedPx = totalPx(list);
   list.revisionPx += revisedPx - list.totalPx;
   list.totalPx = revisedPx;
@@ -115,7 +107,7 @@ function closeRows(list) {
 
 /** Distance once counted cannot be taken back, so corrections are made in the steps that follow. */
 function pay(list, stepPx, pxPerDp) {
-  const limit = MAX_CORRECTION * Math.max(stepPx, 0);
+  const limit = MAX_CORRECTION * (stepPx > 0 ? stepPx : 0);
   const correctionPx = clamp(list.revisionPx, -limit, limit);
   list.revisionPx -= correctionPx;
   list.owedPx += stepPx + correctionPx;

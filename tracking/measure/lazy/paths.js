@@ -2,12 +2,11 @@
 // Each path is one reading of the positions so far, weighed by how smooth it makes the motion
 // and how usual it makes the rows. Only the likeliest few are kept (a Viterbi search).
 import { chanceOfReaching, exactFit, fitStep } from './fit.js';
-import { hasShortRows, rowHeight } from './heights.js';
 import { forecastStep, missOf, trendOf } from './motion.js';
 import { ITEM_UNITS, itemAt } from './units.js';
 
-const MAX_PATHS = 3;
-const MIN_WEIGHT = 0.01;
+const MAX_PATHS = 4;
+const MIN_WEIGHT = 0.003;
 /** The tallest row that is looked for, in items' units. */
 const MAX_ROW_ITEMS = 8;
 /** A forecast looser than this cannot vouch for a step. */
@@ -34,7 +33,7 @@ const newPath = (row, position) => ({
 
 export function firstPaths(position, heights) {
   const row = itemAt(position);
-  const length = hasShortRows(heights) ? 1 : Math.min(row + 1, MAX_PATHS);
+  const length = heights.isShort ? 1 : Math.min(row + 1, MAX_PATHS);
   return Array.from({ length }, (_, back) => newPath(row - back, position));
 }
 
@@ -50,7 +49,6 @@ function extend(next, path, row, offset, fit, forecast, duration, heights) {
 
   next.row = row;
   next.offset = offset;
-  next.weight = path.weight * fit.odds;
   next.knownPx = path.knownPx + Math.abs(stepPx) - openRows * heights.mean + correctionPx;
   next.openRows = path.openRows + openRows;
   next.stepPx = stepPx;
@@ -65,13 +63,13 @@ function extend(next, path, row, offset, fit, forecast, duration, heights) {
 }
 
 /** Where rows are shorter than an item's units, a position can be read in only one way. */
-function stepShortRows(path, position, heights) {
+function stepShortRows(path, position, rowPx) {
   const row = itemAt(position);
   const offset = position - row * ITEM_UNITS;
   const crossed = row - path.row;
   const inRowPx = offset - path.offset;
   const isForward = crossed === 0 ? inRowPx > 0 : crossed > 0;
-  path.stepPx = crossed === 0 ? inRowPx : inRowPx + crossed * rowHeight(heights);
+  path.stepPx = inRowPx + crossed * rowPx;
   path.knownPx += isForward ? inRowPx : -inRowPx;
   path.openRows += isForward ? crossed : -crossed;
   path.row = row;
@@ -79,61 +77,104 @@ function stepShortRows(path, position, heights) {
 }
 
 /** Most steps are plainly the same row moving on as forecast, and need no search. */
-function glide(path, position, duration, heights, pxPerDp) {
-  const offset = position - path.row * ITEM_UNITS;
-  if (offset < 0 || (offset > heights.mean && offset > path.offset)) return false;
-  const forecast = forecastStep(path, duration, pxPerDp);
-  const stepPx = offset - path.offset;
+function glide(paths, position, duration, heights, pxPerDp) {
+  const best = paths[0];
+  const stepPx = position - best.row * ITEM_UNITS - best.offset;
+  const offset = best.offset + stepPx;
+  const excess = offset - heights.mean;
+  if (offset < 0 || (stepPx > 0 && excess > 0 && excess * excess > heights.variance)) return false;
+  const forecast = forecastStep(best, duration, pxPerDp);
   const miss = stepPx - forecast.mean;
   const loosest = GLIDE_SPREAD_DP * pxPerDp;
-  if (miss * miss > forecast.variance || forecast.variance > loosest * loosest) return false;
-  extend(path, path, path.row, offset, exactFit(stepPx, forecast, 1), forecast, duration, heights);
+  if (miss * miss > 2 * forecast.variance || forecast.variance > loosest * loosest) return false;
+
+  // Rivals that agree on the motion differ only in their row; the others have been proved wrong.
+  const { speed } = best;
+  extend(best, best, best.row, offset, exactFit(stepPx, forecast), forecast, duration, heights);
+  let kept = 1;
+  for (let i = 1; i < paths.length; i += 1) {
+    const rival = paths[i];
+    const gap = rival.speed - speed;
+    if (gap * gap > 4 * forecast.variance || rival.offset + stepPx < 0) continue;
+    moveWith(rival, best);
+    paths[kept] = rival;
+    kept += 1;
+  }
+  if (kept < paths.length) paths.length = kept;
   return true;
 }
 
-/** For each row that could be first now, the best way to have got there. */
+function moveWith(rival, { stepPx, age, speed, trend, miss }) {
+  rival.offset += stepPx;
+  rival.knownPx += stepPx < 0 ? -stepPx : stepPx;
+  rival.stepPx = stepPx;
+  rival.age = age;
+  rival.speed = speed;
+  rival.trend = trend;
+  rival.miss = miss;
+  rival.doubt = 0;
+  rival.link = 0;
+}
+
+/** Puts a reading in its place among the likeliest few. */
+function rank(readings, reading) {
+  let place = readings.length < MAX_PATHS ? readings.length : MAX_PATHS - 1;
+  for (; place > 0 && readings[place - 1].score < reading.score; place -= 1) {
+    readings[place] = readings[place - 1];
+  }
+  readings[place] = reading;
+}
+
+/** The likeliest rows to be first now, each with the best way to have got there. */
 function search(paths, position, duration, heights, pxPerDp) {
   const lastRow = itemAt(position);
-  const tallestPx = heights.mean + 3 * Math.sqrt(heights.variance);
-  const forecasts = paths.map((path) => forecastStep(path, duration, pxPerDp));
-  const found = [];
+  const tallestPx = heights.mean + 2 * Math.sqrt(heights.variance);
+  const forecasts = [];
+  let firstRow = lastRow;
+  for (let i = 0; i < paths.length; i += 1) {
+    forecasts.push(forecastStep(paths[i], duration, pxPerDp));
+    if (paths[i].row < firstRow) firstRow = paths[i].row;
+  }
+
+  const readings = [];
+  let minScore = 0;
   for (let row = lastRow; row >= 0 && row > lastRow - MAX_ROW_ITEMS; row -= 1) {
     const offset = position - row * ITEM_UNITS;
     const isUsual = row === lastRow || offset <= tallestPx;
-    let best = -1;
-    let bestFit = null;
+    if (!isUsual && row < firstRow) break;
+    const reach = chanceOfReaching(offset, heights);
+    let best = null;
     for (let i = 0; i < paths.length; i += 1) {
       const path = paths[i];
       if (!isUsual && path.row !== row) continue;
-      const fit = fitStep(path, row, offset, forecasts[i], heights, pxPerDp);
-      if (row > path.row || (row === path.row && offset > path.offset)) {
-        fit.odds *= chanceOfReaching(offset, heights) / chanceOfReaching(path.offset, heights);
-      }
-      if (best < 0 || fit.odds * path.weight > bestFit.odds * paths[best].weight) {
-        best = i;
-        bestFit = fit;
-      }
+      const prior = path.weight * reach;
+      const minOdds = (best === null ? minScore : best.score) / prior;
+      const fit = fitStep(path, row, offset, forecasts[i], heights, pxPerDp, minOdds);
+      if (fit !== null) best = { score: prior * fit.odds, from: i, row, offset, fit };
     }
-    if (best < 0) continue;
+    if (best === null) continue;
+    rank(readings, best);
+    minScore = MIN_WEIGHT * readings[0].score;
+    if (readings.length === MAX_PATHS) minScore = Math.max(minScore, readings[MAX_PATHS - 1].score);
+  }
+
+  const found = [];
+  const top = readings[0];
+  for (let i = 0; i < readings.length && readings[i].score >= MIN_WEIGHT * top.score; i += 1) {
+    const { from, row, offset, fit } = readings[i];
     const next = newPath(row, position);
-    found.push(extend(next, paths[best], row, offset, bestFit, forecasts[best], duration, heights));
+    next.weight = (paths[from].weight / paths[top.from].weight) * (fit.odds / top.fit.odds);
+    found.push(extend(next, paths[from], row, offset, fit, forecasts[from], duration, heights));
   }
   return found;
 }
 
-function likeliest(paths) {
-  paths.sort((a, b) => b.weight - a.weight);
-  const top = paths[0].weight;
-  for (const path of paths) path.weight = top > 0 ? path.weight / top : 1;
-  return paths.filter((path, rank) => rank < MAX_PATHS && path.weight >= MIN_WEIGHT);
-}
-
 /** The paths after one more position, likeliest first. May change `paths` in place. */
 export function advancePaths(paths, position, duration, heights, pxPerDp) {
-  if (hasShortRows(heights)) {
-    stepShortRows(paths[0], position, heights);
+  if (heights.isShort) {
+    stepShortRows(paths[0], position, heights.rowPx);
     return paths;
   }
-  if (paths.length === 1 && glide(paths[0], position, duration, heights, pxPerDp)) return paths;
-  return likeliest(search(paths, position, duration, heights, pxPerDp));
+  if (glide(paths, position, duration, heights, pxPerDp)) return paths;
+  return search(paths, position, duration, heights, pxPerDp);
 }

@@ -2,4 +2,4 @@
 export const ITEM_UNITS = 500;
 
 /** The first visible item, if rows are shorter than an item's units; else it or a later one. */
-export const itemAt = (position) => Math.floor(position / ITEM_UNITS);
+export const itemAt = (position) => (position / ITEM_UNITS) | 0;
