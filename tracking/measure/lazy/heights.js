@@ -6,9 +6,8 @@ import { ITEM_UNITS } from './units.js';
 const ANY_ROW_DP = 280;
 export const ANY_ROW_SPREAD_DP = 170;
 const MAX_SAMPLES = 40;
-/** A sample is an outlier this many median deviations, and dp, from the median, if few are. */
-const OUTLIER_DEVIATIONS = 9;
-const OUTLIER_DP = 14;
+/** Samples this far from the median are dropped, if the rest show the rows to be uniform. */
+const OUTLIER_DP = 25;
 const MAX_OUTLIER_SHARE = 0.3;
 /** Short rows count as mixed at this `unevenness`, or at the lower one if samples agree. */
 const PLAINLY_UNEVEN = 4.5;
@@ -19,7 +18,6 @@ const OFFSETS_WEIGHT = 10;
 const CALM_ITEMS = 15;
 
 const average = (values) => values.reduce((sum, value) => sum + value, 0) / (values.length || 1);
-const median = (values) => Float64Array.from(values).sort()[values.length >> 1];
 
 /**
  * `samples` are the latest measured heights, and `mean` and `variance` describe the next row.
@@ -42,10 +40,8 @@ export function newHeights(position, pxPerDp) {
 }
 
 function withoutOutliers(samples, pxPerDp) {
-  const middle = median(samples);
-  const deviation = median(samples.map((px) => Math.abs(px - middle)));
-  const limit = Math.max(OUTLIER_DEVIATIONS * deviation, OUTLIER_DP * pxPerDp);
-  const usual = samples.filter((px) => Math.abs(px - middle) <= limit);
+  const median = Float64Array.from(samples).sort()[samples.length >> 1];
+  const usual = samples.filter((px) => Math.abs(px - median) <= OUTLIER_DP * pxPerDp);
   return usual.length >= (1 - MAX_OUTLIER_SHARE) * samples.length ? usual : samples;
 }
 
@@ -55,9 +51,9 @@ function summarise(heights, pxPerDp) {
   const mean = average(kept);
   const anyVariance = (ANY_ROW_SPREAD_DP * pxPerDp) ** 2;
   // A few samples that agree may do so by chance, so the general spread fades as they mount up.
-  const doubt = anyVariance / (1 + 3 * count ** 3);
+  const doubt = anyVariance / (1 + 0.3 * count ** 3);
   const variance = average(kept.map((px) => (px - mean) ** 2)) + doubt + pxPerDp * pxPerDp;
-  const guessShare = variance / (variance + 0.5 * count * anyVariance);
+  const guessShare = variance / (variance + 0.2 * count * anyVariance);
   heights.sampleMean = mean;
   heights.mean = mean + guessShare * (ANY_ROW_DP * pxPerDp - mean);
   heights.variance = variance;

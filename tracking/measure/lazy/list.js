@@ -7,7 +7,7 @@ import { advancePaths, firstPaths } from './paths.js';
 import { ITEM_UNITS } from './units.js';
 
 /** A list's first steps are read knowing little, so they are kept and read again later. */
-const OPENING_STEPS = 100;
+const OPENING_STEPS = 80;
 /** This many unmeasured rows are counted anew whenever the row height is revised. */
 const OPEN_ROWS = 400;
 /** The share of a step that may go to revising old rows, and the most that it may add in all. */

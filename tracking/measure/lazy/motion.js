@@ -13,7 +13,7 @@ const USUAL_TREND = 0.76;
 const PEAK_TREND = 0.8;
 /** The share by which a forecast is off: at best, and before there is a trend to go by. */
 const USUAL_MISS = 0.06;
-const EARLY_MISS = 0.25;
+const EARLY_MISS = 0.15;
 
 /**
  * @param path Has `age` (steps since the pause), `speed` (signed) and its variance `doubt`,

@@ -5,12 +5,12 @@ import { chanceOfReaching, exactFit, fitStep } from './fit.js';
 import { forecastStep, missOf, trendOf } from './motion.js';
 import { ITEM_UNITS, itemAt } from './units.js';
 
-const MAX_PATHS = 4;
+const MAX_PATHS = 5;
 const MIN_WEIGHT = 0.003;
 /** The tallest row that is looked for, in items' units. */
 const MAX_ROW_ITEMS = 8;
 /** A forecast looser than this cannot vouch for a step. */
-const GLIDE_SPREAD_DP = 30;
+const GLIDE_SPREAD_DP = 15;
 
 /**
  * A path's distance is `knownPx` plus `openRows` times the row height. `link` is the covariance of
@@ -95,7 +95,8 @@ function glide(paths, position, duration, heights, pxPerDp) {
   for (let i = 1; i < paths.length; i += 1) {
     const rival = paths[i];
     const gap = rival.speed - speed;
-    if (gap * gap > 4 * forecast.variance || rival.offset + stepPx < 0) continue;
+    const isRefuted = gap * gap > 4 * forecast.variance || rival.offset + stepPx < 0;
+    if (isRefuted || rival.row === best.row) continue;
     moveWith(rival, best);
     paths[kept] = rival;
     kept += 1;
@@ -116,50 +117,56 @@ function moveWith(rival, { stepPx, age, speed, trend, miss }) {
   rival.link = 0;
 }
 
-/** Puts a reading in its place among the likeliest few. */
+/** Puts a reading in its place among the likeliest few; returns the score that the next needs. */
 function rank(readings, reading) {
   let place = readings.length < MAX_PATHS ? readings.length : MAX_PATHS - 1;
   for (; place > 0 && readings[place - 1].score < reading.score; place -= 1) {
     readings[place] = readings[place - 1];
   }
   readings[place] = reading;
+  const last = readings.length === MAX_PATHS ? readings[MAX_PATHS - 1].score : 0;
+  return Math.max(last, MIN_WEIGHT * readings[0].score);
 }
 
-/** The likeliest rows to be first now, each with the best way to have got there. */
-function search(paths, position, duration, heights, pxPerDp) {
+/** For each row that could be first now: the best way to have stayed in it, and to have entered. */
+function findReadings(paths, forecasts, position, heights, pxPerDp) {
   const lastRow = itemAt(position);
   const tallestPx = heights.mean + 2 * Math.sqrt(heights.variance);
-  const forecasts = [];
-  let firstRow = lastRow;
-  for (let i = 0; i < paths.length; i += 1) {
-    forecasts.push(forecastStep(paths[i], duration, pxPerDp));
-    if (paths[i].row < firstRow) firstRow = paths[i].row;
-  }
-
   const readings = [];
   let minScore = 0;
   for (let row = lastRow; row >= 0 && row > lastRow - MAX_ROW_ITEMS; row -= 1) {
     const offset = position - row * ITEM_UNITS;
-    const isUsual = row === lastRow || offset <= tallestPx;
-    if (!isUsual && row < firstRow) break;
+    const canEnter = row === lastRow || offset <= tallestPx;
+    if (!canEnter && !hasPathBy(paths, row)) break;
     const reach = chanceOfReaching(offset, heights);
-    let best = null;
-    for (let i = 0; i < paths.length; i += 1) {
-      const path = paths[i];
-      if (!isUsual && path.row !== row) continue;
+    let entry = null;
+    for (let from = 0; from < paths.length; from += 1) {
+      const path = paths[from];
+      const stays = path.row === row;
+      if (!stays && !canEnter) continue;
       const prior = path.weight * reach;
-      const minOdds = (best === null ? minScore : best.score) / prior;
-      const fit = fitStep(path, row, offset, forecasts[i], heights, pxPerDp, minOdds);
-      if (fit !== null) best = { score: prior * fit.odds, from: i, row, offset, fit };
+      const minOdds = (stays || entry === null ? minScore : entry.score) / prior;
+      const fit = fitStep(path, row, offset, forecasts[from], heights, pxPerDp, minOdds);
+      if (fit === null) continue;
+      const reading = { score: prior * fit.odds, from, row, offset, fit };
+      if (stays) minScore = rank(readings, reading);
+      else entry = reading;
     }
-    if (best === null) continue;
-    rank(readings, best);
-    minScore = MIN_WEIGHT * readings[0].score;
-    if (readings.length === MAX_PATHS) minScore = Math.max(minScore, readings[MAX_PATHS - 1].score);
+    if (entry !== null && entry.score >= minScore) minScore = rank(readings, entry);
   }
+  return readings;
+}
 
-  const found = [];
+function hasPathBy(paths, row) {
+  for (let i = 0; i < paths.length; i += 1) if (paths[i].row <= row) return true;
+  return false;
+}
+
+function search(paths, position, duration, heights, pxPerDp) {
+  const forecasts = paths.map((path) => forecastStep(path, duration, pxPerDp));
+  const readings = findReadings(paths, forecasts, position, heights, pxPerDp);
   const top = readings[0];
+  const found = [];
   for (let i = 0; i < readings.length && readings[i].score >= MIN_WEIGHT * top.score; i += 1) {
     const { from, row, offset, fit } = readings[i];
     const next = newPath(row, position);
