@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../components/IconButton.jsx';
+import { SettingsButton } from '../components/SettingsButton.jsx';
 import { TabIcon } from '../components/TabIcon.jsx';
 import { usePalette } from '../hooks/usePalette.js';
 import { sceneLayout } from './Scene.jsx';
@@ -19,17 +19,9 @@ export function Tabs() {
   return (
     <Tab.Navigator
       screenLayout={sceneLayout}
-      screenOptions={({ navigation, route }) => ({
+      screenOptions={({ route }) => ({
         ...headerOptions,
-        headerRightContainerStyle: { paddingRight: 4 },
-        headerRight: () => (
-          <IconButton
-            icon="settings"
-            label="Settings"
-            tone="onHome"
-            onPress={() => navigation.navigate('Settings')}
-          />
-        ),
+        headerRight: () => <SettingsButton />,
         tabBarIcon: ({ focused }) => <TabIcon name={ICONS[route.name]} focused={focused} />,
         tabBarInactiveTintColor: palette.tabIdle,
         tabBarIconStyle: { width: 64, height: 32 },

@@ -27,6 +27,7 @@ export function Controls({ sample }) {
       </button>
       <p>Invented, and mixed with your own. “Delete all data” in Settings removes both.</p>
       <button onClick={skipToMidnight}>Skip to midnight</button>
+      <p>Moves the app’s clock until you reload.</p>
     </section>
   );
 }

@@ -44,7 +44,7 @@ export function ExcludedAppsSheet({ navigation }) {
           <AppText role="heading" variant="title" className="shrink">
             Excluded apps
           </AppText>
-          <IconButton icon="check" label="Done" tone="link" onPress={() => navigation.goBack()} />
+          <IconButton icon="x" label="Done" tone="link" onPress={() => navigation.goBack()} />
         </View>
         <SearchField label="Search apps" onChange={setSearch} />
       </View>
