@@ -1,9 +1,11 @@
 // What is remembered about each app and its views: plain JSON, most recently used first.
 
 const MAX_APPS = 48;
-const MAX_VIEWS_PER_APP = 10;
-const MAX_VIEWS = 40;
-const MAX_NAME_LENGTH = 160;
+const MAX_VIEWS_PER_APP = 8;
+/** Across all apps but the current one. A lazy list takes over ten times the room of other views. */
+const MAX_IDLE_VIEWS = 48;
+const MAX_IDLE_LAZY_VIEWS = 6;
+const MAX_NAME_LENGTH = 80;
 
 export const clipName = (name) =>
   name !== null && name.length > MAX_NAME_LENGTH ? name.slice(-MAX_NAME_LENGTH) : name;
@@ -24,11 +26,10 @@ export function addToFront(list, item, limit) {
 
 /** Views go to the apps that were used last. */
 function rationViews(apps) {
-  let room = MAX_VIEWS - MAX_VIEWS_PER_APP;
+  const room = { lazy: MAX_IDLE_LAZY_VIEWS, other: MAX_IDLE_VIEWS };
+  const fits = (view) => (room[view.kind === 'lazy' ? 'lazy' : 'other'] -= 1) >= 0;
   for (let i = 1; i < apps.length; i += 1) {
-    const { views } = apps[i];
-    if (views.length > room) views.length = room;
-    room -= views.length;
+    if (apps[i].views.length > 0) apps[i].views = apps[i].views.filter(fits);
   }
 }
 

@@ -7,7 +7,7 @@ const LIST_SHARE = 0.85;
 const DEFAULT_ROW_DP = 56;
 const MAX_COLUMNS = 8;
 /** The most that one resting place may weigh, and the time and items that are remembered. */
-const MAX_WEIGHT_MS = 1200;
+const MAX_WEIGHT_MS = 1000;
 const MEMORY_MS = 120000;
 const MEMORY_ITEMS = 200;
 /** The share of a step that may go to correcting earlier ones. */

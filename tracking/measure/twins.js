@@ -5,8 +5,7 @@ import { isSameGesture, isWithin } from './timing.js';
 
 const MAX_DELTA_SOURCES = 4;
 /** How far a position stream may trail, or lead, the deltas that it repeats. */
-const TRAIL_MS = 600;
-const LEAD_MS = 1000;
+const LAG_MS = 2000;
 /** Nested views that pass one movement on report it within a frame or two. */
 const SIMULTANEOUS_MS = 35;
 
@@ -30,10 +29,18 @@ export function noteDelta(app, className, ts, isVertical) {
 export const hasGivenDeltas = (app, className) =>
   app.deltaSources.some((source) => source.className === className);
 
-/** The view that is giving deltas at this moment, if there is one. */
-export function activeDeltaSource(app, ts) {
+const isBehind = (source, sinceTs, ts) =>
+  source.ts <= ts && (source.ts > sinceTs || ts - source.ts <= LAG_MS);
+
+/**
+ * Whether an index step between `sinceTs` and `ts` may repeat some other view's deltas, as a
+ * pager's inner list does. A list that claims a zero delta gets the least benefit of the doubt.
+ */
+export function deltasCoverIndices(app, claimsZero, sinceTs, ts) {
   const source = app.deltaSources[0];
-  return source !== undefined && isSameGesture(source.ts, ts) ? source : null;
+  if (source === undefined) return false;
+  if (claimsZero) return isBehind(source, sinceTs, ts);
+  return source.isVertical && isSameGesture(source.ts, ts);
 }
 
 /** Whether deltas have already told of the step that a view made between `sinceTs` and `ts`. */
@@ -41,15 +48,14 @@ export function deltasCover(app, className, sinceTs, ts) {
   const sources = app.deltaSources;
   for (let i = 0; i < sources.length; i += 1) {
     const source = sources[i];
-    if (!repeats(className, source.className) || source.ts > ts) continue;
-    if (source.ts > sinceTs || ts - source.ts <= TRAIL_MS) return true;
+    if (repeats(className, source.className) && isBehind(source, sinceTs, ts)) return true;
   }
   return false;
 }
 
 /** Remembers distance counted from positions, in case deltas for the same movement follow. */
 export function noteAdvance(app, className, ts, move) {
-  if (app.advance?.className !== className || !isWithin(LEAD_MS, app.advance.ts, ts)) {
+  if (app.advance?.className !== className || !isWithin(LAG_MS, app.advance.ts, ts)) {
     app.advance = { className, ts, x: 0, y: 0 };
   }
   const { advance } = app;
@@ -62,7 +68,7 @@ export function noteAdvance(app, className, ts, move) {
 export function lessAdvance(app, className, ts, x, y) {
   const { advance } = app;
   if (advance === null || !repeats(advance.className, className)) return measured(x, y);
-  if (!isWithin(LEAD_MS, advance.ts, ts)) {
+  if (!isWithin(LAG_MS, advance.ts, ts)) {
     app.advance = null;
     return measured(x, y);
   }

@@ -1,9 +1,8 @@
 // Flutter: positions in logical pixels, with no class name.
-import { latestView } from '../memory.js';
 import { estimated } from '../move.js';
 import { hasDelta, hasIndex, hasPosition } from './fields.js';
 import { stepByIndex } from './indices.js';
-import { readPositions } from './positions.js';
+import { latestPositionView, readPositions } from './positions.js';
 
 /** An endless list claims this range, and its position stops at the cap while its indices go on. */
 const ENDLESS_RANGE = 100000;
@@ -22,7 +21,7 @@ export const flutter = {
     const axis = endlessAxis(record);
     if (axis === null || !hasIndex(record)) return move;
 
-    const view = latestView(app, 'position', className, axis);
+    const view = latestPositionView(app, className, axis);
     if (view === null) return move;
     if ((axis === 'y' ? record.scrollY : record.scrollX) !== POSITION_CAP) {
       view.rowPx = Math.max(view.position, 0) / (record.fromIndex + 0.5);

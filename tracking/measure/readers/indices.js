@@ -3,7 +3,7 @@ import { addView, latestView, moveToFront, nearestView } from '../memory.js';
 import { estimated } from '../move.js';
 import { newRowGauge, observeRows, priceItems, screensMoved } from '../rowGauge.js';
 import { isSameGesture } from '../timing.js';
-import { activeDeltaSource, hasGivenDeltas } from '../twins.js';
+import { deltasCoverIndices, hasGivenDeltas } from '../twins.js';
 import { hasIndex, hasZeroDelta } from './fields.js';
 
 const KIND = 'index';
@@ -32,8 +32,8 @@ const isInsertion = (view, { ts, fromIndex, itemCount }) =>
 
 /** Holds steps back until enough of them agree, then lets them all count. */
 function onceSteady(view, items) {
-  if (view.steadySteps >= STEADY_STEPS) return items;
   const isSmall = screensMoved(view.gauge, items) <= STEADY_SCREENS;
+  if (view.steadySteps >= STEADY_STEPS) return isSmall ? items : 0;
   if (!isSmall || items * view.heldItems < 0) distrust(view);
   if (!isSmall) return 0;
   view.steadySteps += 1;
@@ -44,12 +44,6 @@ function onceSteady(view, items) {
 function distrust(view) {
   view.steadySteps = 0;
   view.heldItems = 0;
-}
-
-/** A pager's inner list repeats, as indices, what the pager reports as deltas. */
-function isTwin(record, app) {
-  const source = activeDeltaSource(app, record.ts);
-  return source !== null && (source.isVertical || hasZeroDelta(record));
 }
 
 function newView({ ts, fromIndex, itemCount }, className, axis, lastIndex) {
@@ -82,13 +76,14 @@ export function stepByIndex(record, className, app, screen, axis, knownRowPx) {
   }
   moveToFront(app.views, view);
   let items = isInsertion(view, record) ? 0 : itemsMoved(view, fromIndex, lastIndex);
+  const isTwin = deltasCoverIndices(app, hasZeroDelta(record), view.ts, ts);
   observeRows(view.gauge, fromIndex, lastIndex, itemCount, ts - view.ts);
   view.ts = ts;
   view.position = fromIndex;
   view.lastIndex = lastIndex;
   view.range = itemCount;
 
-  if (isTwin(record, app)) {
+  if (isTwin) {
     distrust(view);
     return 0;
   }

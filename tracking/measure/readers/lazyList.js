@@ -7,8 +7,8 @@ import { hasZeroDelta, isLazyPosition, isPosition } from './fields.js';
 import { hasRange } from './positions.js';
 
 const KIND = 'lazy';
-/** In made-up units: the largest step within a gesture (120 items), and a list's very top. */
-const GESTURE_REACH = 60000;
+/** In made-up units: the largest step within a gesture (60 items), and a list's very top. */
+const GESTURE_REACH = 30000;
 const TOP = 250;
 /** The first step of a gesture is small, but may pass a tall row or a grid's row of items. */
 const PAUSE_REACH = 3000;
@@ -30,13 +30,16 @@ function lazyAxis(record, className, app) {
 function findView(app, className, axis, position, ts) {
   const latest = latestView(app, KIND, className, axis);
   if (latest === null) return null;
-  if (isSameGesture(latest.ts, ts) && Math.abs(position - latest.position) <= GESTURE_REACH) {
-    return latest;
-  }
+  const distance = Math.abs(position - latest.position);
+  const isMoving = isSameGesture(latest.ts, ts);
+  if (isMoving && distance <= PAUSE_REACH) return latest;
+
   const nearest = nearestView(app, KIND, className, axis, position);
   const step = position - nearest.position;
   const isBackAtTop = position < TOP && step < -2 * TOP && !isSameGesture(nearest.ts, ts);
-  return Math.abs(step) <= PAUSE_REACH && !isBackAtTop ? nearest : null;
+  const isAtRest = !isMoving || Math.abs(step) <= TOP;
+  if (isAtRest && Math.abs(step) <= PAUSE_REACH && !isBackAtTop) return nearest;
+  return isMoving && distance <= GESTURE_REACH ? latest : null;
 }
 
 export const lazyList = {
@@ -64,6 +67,9 @@ export const lazyList = {
     const elapsedMs = isSameGesture(view.ts, ts) ? ts - view.ts : -1;
     view.ts = ts;
     view.position = position;
-    return estimated(axis, followList(view.list, position, elapsedMs, screen.pxPerDp));
+    const stepPx = followList(view.list, position, elapsedMs, screen.pxPerDp);
+    // No gesture begins with so long a step: this is another list, at a nearby position.
+    if (elapsedMs < 0 && Math.abs(stepPx) > screen.size[axis] / 2) return null;
+    return estimated(axis, stepPx);
   },
 };

@@ -1,0 +1,65 @@
+import { createMeter } from '../../../tracking/measure/meter.js';
+import { parseRecord } from '../../../tracking/records.js';
+
+/** Ten pixels to the millimetre, and 1.75 to the dp. */
+export const DISPLAY = { xdpi: 254, ydpi: 254, densityDpi: 280, width: 1000, height: 2000 };
+
+export const COMPOSE = 'android.view.View';
+export const FRAME = 'android.widget.FrameLayout';
+export const LIST_VIEW = 'android.widget.ListView';
+export const PAGER = 'androidx.viewpager.widget.ViewPager';
+export const RECYCLER = 'androidx.recyclerview.widget.RecyclerView';
+export const WEB_VIEW = 'android.webkit.WebView';
+
+export const scrollRecord = (fields) =>
+  parseRecord(JSON.stringify({ type: 'scroll', packageName: 'com.example.feed', ...fields }));
+
+export const delta = (deltaY, className = RECYCLER) => ({ className, deltaX: 0, deltaY });
+
+export const position = (scrollY, maxScrollY = 90000, className = COMPOSE) => ({
+  className,
+  scrollY,
+  maxScrollY,
+});
+
+export const rows = (fromIndex, visible = 10, more = {}) => ({
+  className: LIST_VIEW,
+  fromIndex,
+  toIndex: fromIndex + visible,
+  itemCount: 500,
+  ...more,
+});
+
+/** A meter with a clock, for telling a story of scrolling one record at a time. */
+export function startPhone(display = DISPLAY) {
+  const meter = createMeter();
+  meter.setDisplay(display);
+  const events = [];
+  let ts = Date.UTC(2027, 0, 6, 12);
+
+  const phone = {
+    meter,
+    events,
+    /** Sends one record `ms` after the last. */
+    after(ms, fields) {
+      ts += ms;
+      const event = meter.measure(scrollRecord({ ts, ...fields }));
+      if (event) events.push(event);
+      return phone;
+    },
+    /** Sends records 100 ms apart, after a pause. */
+    gesture(...reports) {
+      reports.forEach((fields, count) => phone.after(count === 0 ? 3000 : 100, fields));
+      return phone;
+    },
+    get px() {
+      return events.reduce((sum, event) => sum + event.deltaPx, 0);
+    },
+  };
+  return phone;
+}
+
+export function expectWithin(share, actual, expected) {
+  expect(actual).toBeGreaterThanOrEqual(expected * (1 - share));
+  expect(actual).toBeLessThanOrEqual(expected * (1 + share));
+}
