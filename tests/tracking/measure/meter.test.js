@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { simulate } from '../../../scripts/simulator/simulate.js';
 import { VIEWS } from '../../../scripts/simulator/views.js';
 import { createMeter } from '../../../tracking/measure/meter.js';

@@ -29,7 +29,7 @@ export function newHeights(position, pxPerDp) {
     offsets,
     samples: [],
     unread: 0,
-    sampleMean: 0,
+    shortMean: 0,
     mean: 0,
     variance: 0,
     isShort: true,
@@ -46,15 +46,18 @@ function withoutOutliers(samples, pxPerDp) {
 }
 
 function summarise(heights, pxPerDp) {
-  const kept = withoutOutliers(heights.samples, pxPerDp);
+  const { samples } = heights;
+  const kept = areAllLow(heights.offsets) ? samples : withoutOutliers(samples, pxPerDp);
   const count = kept.length;
   const mean = average(kept);
   const anyVariance = (ANY_ROW_SPREAD_DP * pxPerDp) ** 2;
   // A few samples that agree may do so by chance, so the general spread fades as they mount up.
   const doubt = anyVariance / (1 + 0.3 * count ** 3);
-  const variance = average(kept.map((px) => (px - mean) ** 2)) + doubt + pxPerDp * pxPerDp;
+  const scatter = average(kept.map((px) => (px - mean) ** 2));
+  const variance = scatter + doubt + pxPerDp * pxPerDp;
   const guessShare = variance / (variance + 0.2 * count * anyVariance);
-  heights.sampleMean = mean;
+  // Among short rows the taller have more room for a witness step, and are sampled more often.
+  heights.shortMean = count > 0 ? mean / (1 + scatter / (mean * mean + 1)) : 0;
   heights.mean = mean + guessShare * (ANY_ROW_DP * pxPerDp - mean);
   heights.variance = variance;
   heights.unread = 0;
@@ -79,14 +82,14 @@ export function forgetHeightsFrom(heights, heightPx, pxPerDp) {
 }
 
 /** Uniform short rows are as tall as the largest offset, which is more exact than any sample. */
-function shortRowHeight({ offsets, samples, sampleMean }) {
+function shortRowHeight({ offsets, samples, shortMean }) {
   const tallest = offsets.ceiling + 1;
   const count = samples.length;
-  if (count > 0 && sampleMean > 0.9 * tallest) return tallest;
+  if (count > 0 && shortMean > 0.9 * tallest) return tallest;
   if (unevenness(offsets) < (count < 3 ? PLAINLY_UNEVEN : UNEVEN)) return tallest;
   // The screen's edge falls more often in tall rows, so offsets overstate the mean a little.
   const byOffsets = 1.85 * offsets.mean;
-  return byOffsets + ((sampleMean - byOffsets) * count) / (count + OFFSETS_WEIGHT);
+  return byOffsets + ((shortMean - byOffsets) * count) / (count + OFFSETS_WEIGHT);
 }
 
 function settle(heights) {
