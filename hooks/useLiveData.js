@@ -20,8 +20,9 @@ async function resume(client) {
  */
 export function useLiveData() {
   const client = useQueryClient();
-  const { data: status } = useQuery({ ...statusQuery, refetchInterval: TICK_MS });
-  const { data: settings, isError } = useQuery(settingsQuery);
+  const ticks = useQuery({ ...statusQuery, refetchInterval: TICK_MS });
+  const settings = useQuery(settingsQuery);
+  const status = ticks.data;
 
   useEffect(() => {
     client.invalidateQueries({ queryKey: FIGURES });
@@ -37,5 +38,9 @@ export function useLiveData() {
 
   useOnReturn(() => resume(client));
 
-  return { isReady: Boolean(status && settings), isError, retry: () => resume(client) };
+  return {
+    isReady: Boolean(status && settings.data),
+    isError: ticks.isError || settings.isError,
+    retry: () => resume(client),
+  };
 }

@@ -108,3 +108,14 @@ test('a deletion that fails says so and leaves the question open', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Your data was not deleted/);
   expect(phone.route()).toBe('DeleteData');
 });
+
+test('a launch that cannot read the status offers another try', async () => {
+  const phone = await createPhone();
+  const status = jest.spyOn(phone.recorder, 'status').mockImplementation(diskFull);
+  await phone.open();
+
+  status.mockRestore();
+  await tap('Try again');
+
+  expect(odometer()).toBe('0 cm');
+});
