@@ -2,7 +2,7 @@
 import { clamp } from '../screen.js';
 import { newBoundaryWatch, watchBoundaries } from './boundaries.js';
 import { asListPosition, newColumnWatch, noteReach, watchColumns } from './columns.js';
-import { forgetHeightsFrom, learnOffset, learnHeight, newHeights, plainStep } from './heights.js';
+import { forgetHeightsFrom, learnHeight, learnOffset, newHeights, plainStep } from './heights.js';
 import { advancePaths, firstPaths } from './paths.js';
 import { ITEM_UNITS } from './units.js';
 
@@ -108,7 +108,8 @@ function closeRows(list) {
 /** Distance once counted cannot be taken back, so corrections are made in the steps that follow. */
 function pay(list, stepPx, pxPerDp) {
   const limit = MAX_CORRECTION * (stepPx > 0 ? stepPx : 0);
-  const correctionPx = clamp(list.revisionPx, -limit, limit);
+  // A larger offset proves that short rows are taller than was thought, so that is paid at once.
+  const correctionPx = clamp(list.revisionPx, -limit, list.heights.isShort ? Infinity : limit);
   list.revisionPx -= correctionPx;
   list.owedPx += stepPx + correctionPx;
   const mostPx = Math.abs(list.paths[0].stepPx) + MAX_CATCH_UP_DP * pxPerDp;
