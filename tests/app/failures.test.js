@@ -116,6 +116,7 @@ test('a launch that cannot read the status offers another try', async () => {
 
   status.mockRestore();
   await tap('Try again');
+  await pass(500);
 
   expect(odometer()).toBe('0 cm');
 });
