@@ -13,6 +13,7 @@ const FIRST_CHECKPOINT = { position: JOURNAL_START, hasContext: false, meter: un
  */
 export function createScrollSource(recorder, { ignoredPackages = [] } = {}) {
   const ignored = new Set(ignoredPackages);
+  const ignores = ignored.size > 0;
   let listeners = [];
   let delivering = false;
 
@@ -21,7 +22,7 @@ export function createScrollSource(recorder, { ignoredPackages = [] } = {}) {
     let { hasContext } = checkpoint;
     let skippedLines = 0;
 
-    for (let index = 0; index < lines.length; index++) {
+    for (let index = 0, count = lines.length; index < count; index++) {
       // Trimming also takes off a byte-order mark.
       const line = lines[index].trim();
       if (line === '') continue;
@@ -31,11 +32,12 @@ export function createScrollSource(recorder, { ignoredPackages = [] } = {}) {
         skippedLines += 1;
         continue;
       }
-      if (ignored.has(event.packageName)) continue;
+      if (ignores && ignored.has(event.packageName)) continue;
 
-      if (event.type === 'scroll') event = meter.measure(event);
-      else if (event.type === 'context') meter.setDisplay(event);
-      else if (event.type === 'start') meter.restart();
+      const { type } = event;
+      if (type === 'scroll') event = meter.measure(event);
+      else if (type === 'context') meter.setDisplay(event);
+      else if (type === 'start') meter.restart();
       if (event !== null) for (let at = 0; at < listeners.length; at++) listeners[at](event);
     }
     return { skippedLines, hasContext, meter: meter.save() };

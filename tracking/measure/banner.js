@@ -24,7 +24,7 @@ function isSameSize(a, b) {
 
 function countBeat(view, ts) {
   const interval = ts - view.startTs;
-  if (interval < MIN_BEAT_MS || !isWithin(Number.MAX_SAFE_INTEGER, view.startTs, ts)) {
+  if (interval < MIN_BEAT_MS) {
     view.beats = 0;
     return;
   }

@@ -35,7 +35,6 @@ function rationViews(apps) {
 
 export function recallApp(apps, packageName) {
   const name = clipName(packageName);
-  if (apps.length > 0 && apps[0].name === name) return apps[0];
   const known = apps.find((app) => app.name === name);
   if (known) moveToFront(apps, known);
   else addToFront(apps, newApp(name), MAX_APPS);
@@ -50,13 +49,10 @@ function newApp(name) {
 /** Every view has a `kind` (the piece that owns it), a `className` and an `axis`. */
 export const addView = (app, view) => addToFront(app.views, view, MAX_VIEWS_PER_APP);
 
-const isViewOf = (view, kind, className, axis) =>
-  view.kind === kind && view.className === className && view.axis === axis;
-
-export function latestView(app, kind, className, axis) {
-  const { views } = app;
+export function latestView({ views }, kind, className, axis) {
   for (let i = 0; i < views.length; i += 1) {
-    if (isViewOf(views[i], kind, className, axis)) return views[i];
+    const view = views[i];
+    if (view.kind === kind && view.axis === axis && view.className === className) return view;
   }
   return null;
 }
@@ -66,7 +62,7 @@ export function nearestView(app, kind, className, axis, position, range) {
   let nearest = null;
   for (let i = 0; i < app.views.length; i += 1) {
     const view = app.views[i];
-    if (!isViewOf(view, kind, className, axis)) continue;
+    if (view.kind !== kind || view.axis !== axis || view.className !== className) continue;
     if (range !== undefined && view.range !== range) continue;
     if (!nearest || Math.abs(view.position - position) < Math.abs(nearest.position - position)) {
       nearest = view;

@@ -22,6 +22,8 @@ function openState(saved) {
 export function createMeter(saved) {
   const state = openState(saved);
   let screen = state.display && describeScreen(state.display);
+  let lastPackage = null;
+  let app = null;
 
   function setDisplay({ xdpi, ydpi, densityDpi, width, height }) {
     const display = { xdpi, ydpi, densityDpi, width, height };
@@ -33,24 +35,28 @@ export function createMeter(saved) {
   /** Returns the measured event, or null when the record counts nothing. */
   function measure(record) {
     const { ts, packageName } = record;
-    const app = recallApp(state.apps, packageName);
+    if (packageName !== lastPackage) {
+      lastPackage = packageName;
+      app = recallApp(state.apps, packageName);
+    }
     const className = clipName(record.className);
     const move = readMove(record, className, app, screen);
     if (move === null) return null;
 
-    const x = Math.abs(move.x);
-    const y = Math.abs(move.y);
-    const deltaPx = Math.round(x + y);
-    if (deltaPx === 0 || x * x + y * y > screen.jumpPx * screen.jumpPx) return null;
+    let { x, y } = move;
+    const { jumpPx, mmPerPxX, mmPerPxY } = screen;
+    if (x < 0) x = -x;
+    if (y < 0) y = -y;
+    if (x + y < 0.5 || x * x + y * y > jumpPx * jumpPx) return null;
     if (isEcho(app, className, ts, move)) return null;
     if (x > y && isBanner(app, className, ts, move.x)) return null;
     return {
       type: 'scroll',
       ts,
       packageName,
-      deltaPx,
+      deltaPx: (x + y + 0.5) | 0,
       axis: x > y ? 'x' : 'y',
-      distanceMm: x * screen.mmPerPxX + y * screen.mmPerPxY,
+      distanceMm: x * mmPerPxX + y * mmPerPxY,
       estimated: move.estimated,
     };
   }

@@ -54,14 +54,14 @@ export function deltasCover(app, className, sinceTs, ts) {
 }
 
 /** Remembers distance counted from positions, in case deltas for the same movement follow. */
-export function noteAdvance(app, className, ts, move) {
-  if (app.advance?.className !== className || !isWithin(LAG_MS, app.advance.ts, ts)) {
-    app.advance = { className, ts, x: 0, y: 0 };
+export function noteAdvance(app, className, ts, x, y) {
+  let { advance } = app;
+  if (advance === null || advance.className !== className || !isWithin(LAG_MS, advance.ts, ts)) {
+    advance = app.advance = { className, ts, x: 0, y: 0 };
   }
-  const { advance } = app;
   advance.ts = ts;
-  advance.x += Math.abs(move.x);
-  advance.y += Math.abs(move.y);
+  advance.x += x < 0 ? -x : x;
+  advance.y += y < 0 ? -y : y;
 }
 
 /** The part of a delta that positions have not counted ahead of it. */
@@ -82,10 +82,13 @@ export function lessAdvance(app, className, ts, x, y) {
 
 /** Whether a view of another class reported this very move an instant ago. Remembers it if not. */
 export function isEcho(app, className, ts, { x, y }) {
-  const last = app.lastMove;
-  if (last !== null && last.y === y && last.x === x && last.className !== className) {
+  const last = (app.lastMove ??= { className, ts, x, y });
+  if (last.y === y && last.x === x && last.className !== className) {
     if (isWithin(SIMULTANEOUS_MS, last.ts, ts)) return true;
   }
-  app.lastMove = { className, ts, x, y };
+  last.className = className;
+  last.ts = ts;
+  last.x = x;
+  last.y = y;
   return false;
 }

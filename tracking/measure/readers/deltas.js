@@ -10,8 +10,8 @@ const isLazyDelta = (record) =>
 
 export const deltas = {
   accepts(record) {
-    if (hasZeroDelta(record)) return !hasIndex(record);
-    return hasDelta(record) && !isLazyDelta(record);
+    if (!hasDelta(record)) return false;
+    return hasZeroDelta(record) ? !hasIndex(record) : !isLazyDelta(record);
   },
 
   read({ ts, deltaX, deltaY }, className, app) {

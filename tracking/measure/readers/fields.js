@@ -12,7 +12,10 @@ export const hasZeroDelta = (record) => record.deltaX === 0 && record.deltaY ===
 export const hasIndex = (record) => record.fromIndex >= 0 && record.fromIndex <= MAX_INT;
 
 export const isPosition = (position, range) =>
-  (range > 0 || position > 0 || position < -1) && Math.abs(position) <= MAX_INT && range <= MAX_INT;
+  (range > 0 || position > 0 || position < -1) &&
+  position <= MAX_INT &&
+  position >= -MAX_INT &&
+  range <= MAX_INT;
 
 export const hasPosition = (record) =>
   isPosition(record.scrollY, record.maxScrollY) || isPosition(record.scrollX, record.maxScrollX);

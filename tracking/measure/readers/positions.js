@@ -13,20 +13,15 @@ export const latestPositionView = (app, className, axis) => latestView(app, KIND
 export const hasRange = (app, className, axis, range) =>
   nearestView(app, KIND, className, axis, 0, range) !== null;
 
-const isInReach = (view, seen, screen) => Math.abs(seen.position - view.position) <= screen.jumpPx;
-
-function findView(app, seen, screen) {
-  const { className, axis, ts, position, range } = seen;
-  const latest = latestView(app, KIND, className, axis);
+/** The view that a sighting belongs to, when it is not simply the `latest` one moving on. */
+function findView(app, latest, seen, screen) {
   if (latest === null) return null;
-  const hasSameRange = latest.range === range;
-  if (hasSameRange && isSameGesture(latest.ts, ts) && isInReach(latest, seen, screen))
-    return latest;
-
+  const { className, axis, position, range } = seen;
   const screenPx = screen.size[axis];
   const known = nearestView(app, KIND, className, axis, position, range);
-  if (known && isInReach(known, seen, screen) && !isBackAtTop(known, seen, screenPx)) return known;
-  if (hasSameRange) return null;
+  const isInReach = known !== null && Math.abs(position - known.position) <= screen.jumpPx;
+  if (isInReach && !isBackAtTop(known, seen, screenPx)) return known;
+  if (latest.range === range) return null;
   if (isZoom(latest, seen, screenPx)) {
     latest.position = position;
     return latest;
@@ -35,46 +30,46 @@ function findView(app, seen, screen) {
 }
 
 /** The signed step of whichever view was seen; 0 for a view's first position. */
-function follow(app, seen, screen) {
-  const view = findView(app, seen, screen);
-  if (view === null) {
-    addView(app, seen);
-    return 0;
+function follow(app, className, axis, ts, position, rawRange, rawCrossRange, screen) {
+  const range = rawRange > 0 ? rawRange : 0;
+  const crossRange = rawCrossRange > 0 ? rawCrossRange : 0;
+  let view = latestView(app, KIND, className, axis);
+  const movesOn =
+    view !== null &&
+    view.range === range &&
+    isSameGesture(view.ts, ts) &&
+    Math.abs(position - view.position) <= screen.jumpPx;
+  if (!movesOn) {
+    const seen = { kind: KIND, className, axis, ts, position, range, crossRange, step: 0 };
+    view = findView(app, view, seen, screen);
+    if (view === null) {
+      addView(app, seen);
+      return 0;
+    }
   }
-  const isCovered = deltasCover(app, view.className, view.ts, seen.ts);
+  const isCovered = deltasCover(app, className, view.ts, ts);
+  const step = position - view.position;
   moveToFront(app.views, view);
-  view.step = seen.position - view.position;
-  view.ts = seen.ts;
-  view.position = seen.position;
-  view.range = seen.range;
-  view.crossRange = seen.crossRange;
-  return isCovered ? 0 : view.step;
+  view.step = step;
+  view.ts = ts;
+  view.position = position;
+  view.range = range;
+  view.crossRange = crossRange;
+  return isCovered ? 0 : step;
 }
-
-const sighting = (className, axis, ts, position, range, crossRange, scale) => ({
-  kind: KIND,
-  className,
-  axis,
-  ts,
-  position: position * scale,
-  range: range > 0 ? range * scale : 0,
-  crossRange: crossRange > 0 ? crossRange : 0,
-  step: 0,
-});
 
 /** @param scale Pixels per unit of position. */
 export function readPositions(record, className, app, screen, scale) {
   const { ts, scrollX, scrollY, maxScrollX, maxScrollY } = record;
   const x = isPosition(scrollX, maxScrollX)
-    ? follow(app, sighting(className, 'x', ts, scrollX, maxScrollX, maxScrollY, scale), screen)
+    ? follow(app, className, 'x', ts, scrollX * scale, maxScrollX * scale, maxScrollY, screen)
     : 0;
   const y = isPosition(scrollY, maxScrollY)
-    ? follow(app, sighting(className, 'y', ts, scrollY, maxScrollY, maxScrollX, scale), screen)
+    ? follow(app, className, 'y', ts, scrollY * scale, maxScrollY * scale, maxScrollX, screen)
     : 0;
   if (x === 0 && y === 0) return null;
-  const move = measured(x, y);
-  noteAdvance(app, className, ts, move);
-  return move;
+  noteAdvance(app, className, ts, x, y);
+  return measured(x, y);
 }
 
 export const positions = {
