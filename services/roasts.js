@@ -1,9 +1,10 @@
 import { readMemo, writeMemo } from '../storage/memos.js';
 import { readDayWithTopApp } from '../storage/reports.js';
 import { lateNightWindow } from '../tracking/nights.js';
-import { deservesRoast, drawLine, holdLine, lineText } from '../tracking/roasts/deck.js';
+import { deservesRoast, drawLine, holdLine } from '../tracking/roasts/deck.js';
 import { liveRoastReason, nextLiveCheck } from '../tracking/roasts/live.js';
 import { shownTier } from '../tracking/roasts/tiers.js';
+import { lineText } from '../tracking/roasts/wording.js';
 import { dateAt, nextInstantAt, wallTimeOn } from '../utils/dates.js';
 import { formatDistance } from '../utils/distance.js';
 import { readProgress } from './catchUp.js';

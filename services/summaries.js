@@ -1,6 +1,7 @@
 import { readMemo, writeMemo } from '../storage/memos.js';
 import { readDayWithTopApp } from '../storage/reports.js';
-import { deservesRoast, lineText } from '../tracking/roasts/deck.js';
+import { deservesRoast } from '../tracking/roasts/deck.js';
+import { lineText } from '../tracking/roasts/wording.js';
 import { SESSION_GAP_MS } from '../tracking/rollup/spans.js';
 import { midnightText, morningText, settleSummary } from '../tracking/summaries.js';
 import { dateOfDay, lastDayReaching, nextInstantAt, wallTimeOn } from '../utils/dates.js';

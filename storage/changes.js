@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { AMOUNTS } from '../tracking/rollup/ledger.js';
 import { bulkInsert } from './bulkInsert.js';
 
 const RAW_EVENTS_KEPT_MS = 2 * millisecondsInDay;
-const AMOUNTS = ['distanceUm', 'estimatedUm', 'scrollMs', 'lateNightUm', 'firstHourUm'];
 
 const adding = (columns) => columns.map((name) => `${name} = ${name} + excluded.${name}`).join();
 const amountsOf = (row) => AMOUNTS.map((name) => row[name]);

@@ -1,6 +1,6 @@
 import { formatDate } from '../utils/dates.js';
 import { formatDistance } from '../utils/distance.js';
-import { shortLabel } from './roasts/deck.js';
+import { shortLabel } from './roasts/wording.js';
 
 /*
  * When each summary is due and what it says. The day is always named, never called "yesterday",

@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 import catalogue from '../../tracking/roasts/catalogue.json';
-import { drawLine, lineText } from '../../tracking/roasts/deck.js';
+import { drawLine } from '../../tracking/roasts/deck.js';
 import { landmarkBelow } from '../../tracking/roasts/landmarks.js';
 import { roastTier } from '../../tracking/roasts/tiers.js';
+import { lineText } from '../../tracking/roasts/wording.js';
 
 test('the catalogue has twelve or more different lines for each tier and level', () => {
   for (const level of ['mild', 'savage']) {

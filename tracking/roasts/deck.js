@@ -1,6 +1,4 @@
-import { formatDistance } from '../../utils/distance.js';
 import catalogue from './catalogue.json';
-import { landmarkBelow } from './landmarks.js';
 
 /*
  * The deck remembers which lines were used: `{ used: [id], lastId, onToday }`. Today and the
@@ -10,7 +8,6 @@ import { landmarkBelow } from './landmarks.js';
 const MIN_ROASTED_MM = 10;
 /** Today's line changes after this much more scrolling, or a tenth more if that is further. */
 const HOLD_MM = 5000;
-const MAX_LABEL_LENGTH = 24;
 
 export const deservesRoast = (day, settings) =>
   settings.roastLevel !== 'off' && day.totalMm >= MIN_ROASTED_MM;
@@ -39,23 +36,4 @@ export function holdLine(deck, { date, totalMm }, tier, level, random) {
   const next = drawLine(deck, tier, level, random);
   const untilMm = totalMm + Math.max(HOLD_MM, totalMm / 10);
   return { ...next, onToday: { id: next.lastId, date, tier, level, untilMm } };
-}
-
-/** An app's label, cut short enough to leave room for the rest of a notification. */
-export function shortLabel(label) {
-  const letters = [...label];
-  return letters.length > MAX_LABEL_LENGTH
-    ? `${letters.slice(0, MAX_LABEL_LENGTH - 1).join('')}…`
-    : label;
-}
-
-/** A line's text, with its blanks filled in from the day that it is about. */
-export function lineText(id, { totalMm, topApp }, units) {
-  const blanks = {
-    distance: formatDistance(totalMm, units),
-    app: shortLabel(topApp),
-    landmark: landmarkBelow(totalMm),
-  };
-  const { text } = catalogue.find((line) => line.id === id);
-  return text.replace(/\{(\w+)\}/g, (_, name) => blanks[name]);
 }

@@ -1,7 +1,7 @@
 import { dateOfDay } from '../../utils/dates.js';
 
-const APP_AMOUNTS = ['distanceUm', 'estimatedUm', 'scrollMs', 'lateNightUm', 'firstHourUm'];
-const NO_AMOUNTS = Object.fromEntries(APP_AMOUNTS.map((amount) => [amount, 0]));
+export const AMOUNTS = ['distanceUm', 'estimatedUm', 'scrollMs', 'lateNightUm', 'firstHourUm'];
+const NO_AMOUNTS = Object.fromEntries(AMOUNTS.map((amount) => [amount, 0]));
 
 /**
  * What one batch of events adds to each day and app. Amounts are whole micrometres and
@@ -30,7 +30,7 @@ export function createLedger() {
       const sums = { ...NO_AMOUNTS };
       for (const [packageName, amounts] of apps) {
         appRows.push({ date, packageName, ...amounts });
-        for (const amount of APP_AMOUNTS) sums[amount] += amounts[amount];
+        for (const amount of AMOUNTS) sums[amount] += amounts[amount];
       }
       dayRows.push({ date, typingMs, wakeTs: wake?.ts, wakeTime: wake?.time, ...sums });
     }
