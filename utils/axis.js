@@ -1,12 +1,11 @@
-import { distanceParts } from './distance.js';
+import { distanceScale } from './distance.js';
 
-const MM_PER = { cm: 10, m: 1000, km: 1e6, in: 25.4, ft: 304.8, mi: 1_609_344 };
 const MOST_SECTIONS = 4;
 
 /** An axis of round steps, in the unit that the largest distance is shown in. */
 export function distanceAxis(largestMm, units) {
-  const { unit } = distanceParts(largestMm, units);
-  return roundAxis(largestMm, unit, MM_PER[unit]);
+  const { unit, mm } = distanceScale(largestMm, units);
+  return roundAxis(largestMm, unit, mm);
 }
 
 export function durationAxis(largestSeconds) {

@@ -14,12 +14,17 @@ const roundTo = (mm, scale) =>
   Math.round((mm * 10 ** scale.decimals) / scale.mm) / 10 ** scale.decimals;
 
 /**
- * A distance as `{ value: '1.23', unit: 'km' }`. The unit is chosen after rounding, so 999.6 mm is
- * "1.0 m" and never "100 cm". Imperial units change at the same distances as metric ones.
+ * The `unit` to show a distance in, and its size in `mm`. It is chosen after rounding, so 999.6 mm
+ * is "1.0 m" and never "100 cm". Imperial units change at the same distances as metric ones.
  */
-export function distanceParts(mm, units) {
+export function distanceScale(mm, units) {
   const size = roundTo(mm, METRIC[0]) < 100 ? 0 : roundTo(mm, METRIC[1]) < 1000 ? 1 : 2;
-  const scale = (units === 'imperial' ? IMPERIAL : METRIC)[size];
+  return (units === 'imperial' ? IMPERIAL : METRIC)[size];
+}
+
+/** A distance as `{ value: '1.23', unit: 'km' }`. */
+export function distanceParts(mm, units) {
+  const scale = distanceScale(mm, units);
   return { value: roundTo(mm, scale).toFixed(scale.decimals), unit: scale.unit };
 }
 
