@@ -17,18 +17,18 @@ async function readToday(db, clock, now, settings) {
 }
 
 /** Takes a line for a notification from the stored deck, and returns its id. */
-export async function takeLine(db, tier, level, random) {
-  const deck = drawLine(await readMemo(db, 'deck'), tier, level, random);
+export async function takeLine(db, tier, level) {
+  const deck = drawLine(await readMemo(db, 'deck'), tier, level, Math.random);
   await writeMemo(db, 'deck', deck);
   return deck.lastId;
 }
 
 /** The line for Today, or null. */
-export async function roastForToday(db, { clock, random }, settings) {
+export async function roastForToday(db, { clock }, settings) {
   const { day, tier } = await readToday(db, clock, clock.now(), settings);
   if (!deservesRoast(day, settings)) return null;
   const before = await readMemo(db, 'deck');
-  const deck = holdLine(before, day, tier, settings.roastLevel, random);
+  const deck = holdLine(before, day, tier, settings.roastLevel, Math.random);
   if (deck !== before) await writeMemo(db, 'deck', deck);
   return lineText(deck.onToday.id, day, settings.units);
 }
@@ -36,7 +36,7 @@ export async function roastForToday(db, { clock, random }, settings) {
 export const wantsLiveRoasts = (settings) => settings.liveRoasts && settings.roastLevel !== 'off';
 
 /** Posts a live roast if one is due and `mayPost`, and returns when scrolling should next wake us. */
-export async function attendToLiveRoast(db, { clock, notifier, random }, settings, mayPost) {
+export async function attendToLiveRoast(db, { clock, notifier }, settings, mayPost) {
   if (!wantsLiveRoasts(settings)) return null;
   const now = clock.now();
   const { day, tier } = await readToday(db, clock, now, settings);
@@ -50,7 +50,7 @@ export async function attendToLiveRoast(db, { clock, notifier, random }, setting
 
   const reason = mayPost && deservesRoast(day, settings) && liveRoastReason(moment);
   if (reason) {
-    const id = await takeLine(db, tier, settings.roastLevel, random);
+    const id = await takeLine(db, tier, settings.roastLevel);
     const minutes = Math.floor((moment.stretch.end - moment.stretch.start) / 60_000);
     const title =
       reason === 'tier'

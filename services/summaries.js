@@ -23,7 +23,7 @@ export function nextSummaryAt(settings, clock, now) {
 }
 
 /** Posts the midnight summary, or corrects the one `posted`. Returns what is needed to correct it. */
-async function postMidnight(db, { clock, notifier, random }, settings, date, posted) {
+async function postMidnight(db, { clock, notifier }, settings, date, posted) {
   const day = await readDayWithTopApp(db, date);
   if (day.totalMm === posted?.totalMm) return posted;
 
@@ -31,8 +31,7 @@ async function postMidnight(db, { clock, notifier, random }, settings, date, pos
   if (deservesRoast(day, settings)) {
     const sameTier = posted?.tier === day.roastTier && posted.level === settings.roastLevel;
     lineId =
-      (sameTier && posted.lineId) ||
-      (await takeLine(db, day.roastTier, settings.roastLevel, random));
+      (sameTier && posted.lineId) || (await takeLine(db, day.roastTier, settings.roastLevel));
   }
   const roast = lineId && lineText(lineId, day, settings.units);
   const { title, body } = midnightText(day, roast, settings.units);

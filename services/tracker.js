@@ -14,12 +14,12 @@ const QUIET_FAILURES = 2;
 
 /** The whole app below the screens, built from a platform's parts. */
 export function createTracker(platform) {
-  const { recorder, notifier, clock, keyValues, random = Math.random } = platform;
+  const { recorder, notifier, clock, keyValues } = platform;
   const source = createScrollSource(recorder);
   const database = createDatabase(platform);
   const settingsStore = createSettingsStore(keyValues);
   const lifetimeCopy = createLifetimeCopy(keyValues, database);
-  const parts = { source, notifier, clock, random, database, settingsStore, lifetimeCopy };
+  const parts = { source, notifier, clock, database, settingsStore, lifetimeCopy };
 
   /** Work that catches up or changes settings takes turns. Queries slip in between its chunks. */
   const turns = new Mutex();
