@@ -2,8 +2,11 @@ import { pruneRawEvents, saveChanges } from '../storage/changes.js';
 import { readMemo, writeMemo } from '../storage/memos.js';
 import { createRollup } from '../tracking/rollup/rollup.js';
 
-/** `{ checkpoint, rollup, skippedLines }` as of the last commit, or `{}` before the first. */
-export const readProgress = (db) => readMemo(db, 'progress');
+/** `{ checkpoint, rollup, skippedLines }` as of the last commit. Before the first, only the count. */
+export const readProgress = async (db) => ({
+  skippedLines: 0,
+  ...(await readMemo(db, 'progress')),
+});
 
 async function takeChunk(db, { source, clock }, settings) {
   const before = await readProgress(db);
@@ -18,7 +21,7 @@ async function takeChunk(db, { source, clock }, settings) {
   await writeMemo(db, 'progress', {
     checkpoint: chunk.checkpoint,
     rollup: state,
-    skippedLines: (before.skippedLines ?? 0) + chunk.skippedLines,
+    skippedLines: before.skippedLines + chunk.skippedLines,
   });
   return chunk;
 }

@@ -16,7 +16,7 @@ export function createQueries(parts, recorder) {
     apps: query(reports.readApps),
     nightApps: query(reports.readNightApps),
     appDays: query(reports.readAppDays),
-    skippedLines: query(async (db) => (await readProgress(db)).skippedLines ?? 0),
+    skippedLines: query(async (db) => (await readProgress(db)).skippedLines),
     roast: query(async (db) => roastForToday(db, parts, await settingsStore.read())),
     appIcon: (packageName) => recorder.appIcon(packageName),
 

@@ -15,7 +15,7 @@ const ALL_DATES = ['0000-01-01', '9999-12-31'];
 export async function readTotals(db) {
   return {
     allTimeMm: (await readLifetime(db)).allTimeMm,
-    skippedLines: (await readProgress(db)).skippedLines ?? 0,
+    skippedLines: (await readProgress(db)).skippedLines,
     days: await readStoredDays(db, ...ALL_DATES),
     apps: await readDailyAppTotals(db, ...ALL_DATES),
   };
