@@ -15,7 +15,7 @@ export const dayAt = (wall) => Math.floor(wall / millisecondsInDay);
 
 export const dateOfDay = (day) => new Date(day * millisecondsInDay).toISOString().slice(0, 10);
 
-export const dayOfDate = (date) => dayAt(Date.parse(date));
+const dayOfDate = (date) => dayAt(Date.parse(date));
 
 export const dateAt = (wall) => dateOfDay(dayAt(wall));
 

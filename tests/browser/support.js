@@ -21,7 +21,7 @@ async function startServer() {
   throw new Error('The app did not start.');
 }
 
-export function launchChromium() {
+function launchChromium() {
   const executablePath = process.env.PATH.split(delimiter)
     .map((folder) => join(folder, 'chromium'))
     .find(existsSync);

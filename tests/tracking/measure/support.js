@@ -6,7 +6,7 @@ export const DISPLAY = { xdpi: 254, ydpi: 254, densityDpi: 280, width: 1000, hei
 
 export const COMPOSE = 'android.view.View';
 export const FRAME = 'android.widget.FrameLayout';
-export const LIST_VIEW = 'android.widget.ListView';
+const LIST_VIEW = 'android.widget.ListView';
 export const PAGER = 'androidx.viewpager.widget.ViewPager';
 export const RECYCLER = 'androidx.recyclerview.widget.RecyclerView';
 export const WEB_VIEW = 'android.webkit.WebView';
