@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { Toasts } from '../components/Toasts.jsx';
+import { Toasts } from '../components/layout/Toasts.jsx';
 import { createQueryClient } from '../hooks/queryClient.js';
 import { Launch } from './Launch.jsx';
 import { Navigation } from './Navigation.jsx';

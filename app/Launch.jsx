@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { LoadFailure } from '../components/LoadFailure.jsx';
-import { Loading } from '../components/Loading.jsx';
+import { LoadFailure } from '../components/ui/LoadFailure.jsx';
+import { Loading } from '../components/ui/Loading.jsx';
 import { useAppFonts } from '../hooks/useAppFonts.js';
 import { useLiveData } from '../hooks/useLiveData.js';
 

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SettingsButton } from '../components/SettingsButton.jsx';
-import { TabIcon } from '../components/TabIcon.jsx';
+import { SettingsButton } from '../components/layout/SettingsButton.jsx';
+import { TabIcon } from '../components/layout/TabIcon.jsx';
 import { usePalette } from '../hooks/usePalette.js';
 import { sceneLayout } from './Scene.jsx';
 import { AppsScreen } from './screens/AppsScreen.jsx';

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { tracker } from '../services/app.js';
+import { tracker } from '../services/sharedTracker.js';
 
 export function useAppIcon(packageName) {
   return useQuery({

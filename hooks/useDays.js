@@ -1,4 +1,4 @@
-import { tracker } from '../services/app.js';
+import { tracker } from '../services/sharedTracker.js';
 import { shiftDate } from '../utils/dates.js';
 import { useFigures } from './useFigures.js';
 

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Toast from 'react-native-toast-message';
-import { tracker } from '../services/app.js';
+import { tracker } from '../services/sharedTracker.js';
 
 export function useDeleteAllData() {
   const client = useQueryClient();

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
-import { distanceParts, formatDistance } from '../utils/distance.js';
+import { distanceQuantity, formatDistance } from '../utils/distance.js';
 import { formatTimeOfDay } from '../utils/timeOfDay.js';
 import { useSettings } from './useSettings.js';
 
@@ -18,7 +18,7 @@ export function useFormats() {
     units,
     uses24Hours,
     distance: (mm) => formatDistance(mm, units),
-    distanceParts: (mm) => [distanceParts(mm, units)],
+    distanceQuantities: (mm) => [distanceQuantity(mm, units)],
     time: (time) => formatTimeOfDay(time, uses24Hours),
   };
 }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { tracker } from '../services/app.js';
+import { tracker } from '../services/sharedTracker.js';
 
 /** The apps that can be excluded. Listing them is slow, so they are read once per visit. */
 export function useKnownApps() {

@@ -1,7 +1,7 @@
 import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { tracker } from '../services/app.js';
+import { tracker } from '../services/sharedTracker.js';
 import { FIGURES } from './useFigures.js';
 import { useOnReturn } from './useOnReturn.js';
 import { settingsQuery } from './useSettings.js';

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { tracker } from '../services/app.js';
+import { tracker } from '../services/sharedTracker.js';
 import { settingsQuery } from './useSettings.js';
 
 const { queryKey } = settingsQuery;

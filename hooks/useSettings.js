@@ -1,5 +1,5 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { tracker } from '../services/app.js';
+import { tracker } from '../services/sharedTracker.js';
 
 export const settingsQuery = queryOptions({
   queryKey: ['settings'],

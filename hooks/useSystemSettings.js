@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { tracker } from '../services/app.js';
+import { tracker } from '../services/sharedTracker.js';
 
 const meta = { failure: 'Android’s settings did not open' };
 

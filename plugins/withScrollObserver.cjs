@@ -3,7 +3,7 @@ const path = require('node:path');
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
 const SERVICE = 'app.scrolldistance.observer.ScrollObserverService';
-const RECEIVER = 'app.scrolldistance.observer.WakeReceiver';
+const RECEIVER = 'app.scrolldistance.observer.AlarmReceiver';
 
 const PERMISSIONS = ['POST_NOTIFICATIONS', 'RECEIVE_BOOT_COMPLETED', 'WAKE_LOCK'];
 /** Each of these clears the alarm or may make its time wrong. */

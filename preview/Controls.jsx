@@ -1,5 +1,5 @@
 import { addDays, startOfDay } from 'date-fns';
-import { clock } from '../services/platform';
+import { clock } from '../services/platform/current';
 import { phone } from './phone.js';
 import { PhoneSwitch } from './PhoneSwitch.jsx';
 

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { recorder } from '../services/platform';
+import { recorder } from '../services/platform/current';
 import { FEED } from './apps.js';
 
 const POSTS = Array.from({ length: 200 }, (_, index) => index + 1);

@@ -1,4 +1,4 @@
-import { recorder } from '../services/platform';
+import { recorder } from '../services/platform/current';
 import { NOTES } from './apps.js';
 
 export function Notes() {

@@ -6,7 +6,7 @@ import {
 import { useEffect, useState } from 'react';
 import { App } from '../app/App.jsx';
 import { linking } from '../app/linking.js';
-import { recorder } from '../services/platform';
+import { recorder } from '../services/platform/current';
 import { Controls } from './Controls.jsx';
 import { Feed } from './Feed.jsx';
 import { Notes } from './Notes.jsx';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { notifier } from '../services/platform';
+import { notifier } from '../services/platform/current';
 
 /** The notifications now showing. A click opens one and dismisses it, as a tap would. */
 export function Shade({ onOpen }) {

@@ -1,4 +1,4 @@
-import { notifier, recorder } from '../services/platform';
+import { notifier, recorder } from '../services/platform/current';
 import { FEED, NOTES, SAMPLES } from './apps.js';
 
 /** A CSS pixel is 1/96 inch, so the distance shown is the one that moved on this screen. */

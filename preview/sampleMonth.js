@@ -1,6 +1,6 @@
 import { addMinutes, addSeconds, startOfDay, subDays } from 'date-fns';
-import { tracker } from '../services/app.js';
-import { clock, recorder } from '../services/platform';
+import { tracker } from '../services/sharedTracker.js';
+import { clock, recorder } from '../services/platform/current';
 import { SAMPLE_PREFIX, SAMPLES } from './apps.js';
 
 const DAYS = 30;

@@ -1,11 +1,11 @@
 import { DatabaseUnusable } from '../storage/database.js';
 import * as reports from '../storage/reports.js';
-import { readProgress } from './catchUp.js';
-import { roastForToday } from './roasts.js';
+import { readProgress } from './recording/catchUp.js';
+import { roastForToday } from './notifications/roasts.js';
 
 /** What the screens read. Dates are 'YYYY-MM-DD', and ranges include both ends. */
-export function createQueries(parts, recorder) {
-  const { database, lifetimeCopy, settingsStore } = parts;
+export function createQueries(deps, recorder) {
+  const { database, lifetimeCopy, settingsStore } = deps;
   const query =
     (read) =>
     (...args) =>
@@ -17,7 +17,7 @@ export function createQueries(parts, recorder) {
     nightApps: query(reports.readNightApps),
     appDays: query(reports.readAppDays),
     skippedLines: query(async (db) => (await readProgress(db)).skippedLines),
-    roast: query(async (db) => roastForToday(db, parts, await settingsStore.read())),
+    roast: query(async (db) => roastForToday(db, deps, await settingsStore.read())),
     appIcon: (packageName) => recorder.appIcon(packageName),
 
     lifetime: () =>

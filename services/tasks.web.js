@@ -1,6 +1,6 @@
-import { tracker } from './app.js';
-import { clock, recorder } from './platform';
+import { tracker } from './sharedTracker.js';
+import { clock, recorder } from './platform/current';
 
-recorder.onWake(tracker.wake);
+recorder.onTask(tracker.runInBackground);
 // The local clock's timers run only when it is advanced, so real time needs a nudge.
 setInterval(() => clock.advance(0), 1000);

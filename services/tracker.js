@@ -4,22 +4,27 @@ import { createLifetimeCopy } from '../storage/lifetimeCopy.js';
 import { changeSettings, createSettingsStore } from '../storage/settings.js';
 import { lateNightWindow } from '../tracking/nights.js';
 import { dateAt, dateOfDay, wallTimeOn } from '../utils/dates.js';
-import { catchUp } from './catchUp.js';
+import { catchUp } from './recording/catchUp.js';
 import { createQueries } from './queries.js';
-import { createScrollSource } from './scrollSource.js';
-import { NOTIFYING, provisionalOrders, upkeep, withNotificationsRefused } from './upkeep.js';
+import { createScrollSource } from './recording/scrollSource.js';
+import {
+  NOTIFYING,
+  provisionalConfig,
+  doBackgroundWork,
+  withNotificationsRefused,
+} from './backgroundWork.js';
 
 /** A failure is shown once it has outlasted this many tries. */
 const QUIET_FAILURES = 2;
 
-/** The whole app below the screens, built from a platform's parts. */
+/** The whole app below the screens, built from a platform's deps. */
 export function createTracker(platform) {
   const { recorder, notifier, clock, keyValues } = platform;
   const source = createScrollSource(recorder);
   const database = createDatabase(platform);
   const settingsStore = createSettingsStore(keyValues);
   const lifetimeCopy = createLifetimeCopy(keyValues, database);
-  const parts = { source, notifier, clock, database, settingsStore, lifetimeCopy };
+  const deps = { source, notifier, clock, database, settingsStore, lifetimeCopy };
 
   /** Work that catches up or changes settings takes turns. Queries slip in between its chunks. */
   const turns = new Mutex();
@@ -39,10 +44,11 @@ export function createTracker(platform) {
     }
   }
 
-  const attend = (options = { mayRoast: false }) => attempt(() => upkeep(parts, options));
+  const tryBackgroundWork = (options = { mayRoast: false }) =>
+    attempt(() => doBackgroundWork(deps, options));
 
   async function refresh() {
-    const position = await catchUp(parts, await settingsStore.read());
+    const position = await catchUp(deps, await settingsStore.read());
     const reached = position ? `${position.file}:${position.offset}` : null;
     if (reached === revision) return;
     revision = reached;
@@ -70,18 +76,18 @@ export function createTracker(platform) {
 
     if (after.lateStart !== before.lateStart || after.lateEnd !== before.lateEnd) {
       // Records that are still waiting belong to the old window.
-      await catchUp(parts, before);
+      await catchUp(deps, before);
     }
     try {
-      await source.configure(provisionalOrders(after, clock));
+      await source.configure(provisionalConfig(after, clock));
       await settingsStore.write(after);
     } catch (error) {
       // The recorder obeys orders even if it cannot save them, and must match what Settings shows.
-      await source.configure(provisionalOrders(before, clock));
+      await source.configure(provisionalConfig(before, clock));
       throw error;
     }
     if (after.roastLevel === 'off') await notifier.cancel('roast');
-    await attend();
+    await tryBackgroundWork();
     return settingsStore.read();
   }
 
@@ -91,17 +97,17 @@ export function createTracker(platform) {
     await database.erase();
     await lifetimeCopy.refresh();
     await Promise.all(['midnight', 'morning', 'roast'].map(notifier.cancel));
-    await attend();
+    await tryBackgroundWork();
   }
 
   return {
-    ...createQueries(parts, recorder),
+    ...createQueries(deps, recorder),
     /** The foreground's 5 s refresh. Its result is deep-equal to the last if nothing has changed. */
     tick,
     /** For when the app comes to the front. */
-    resume: () => turns.runExclusive(attend),
+    resume: () => turns.runExclusive(tryBackgroundWork),
     /** For when the recorder or the system wakes JavaScript. */
-    wake: () => turns.runExclusive(() => attend({ mayRoast: true })),
+    runInBackground: () => turns.runExclusive(() => tryBackgroundWork({ mayRoast: true })),
 
     settings: settingsStore.read,
     async saveSettings(patch) {

@@ -23,12 +23,12 @@ export function distanceScale(mm, units) {
 }
 
 /** A distance as `{ value: '1.23', unit: 'km' }`. */
-export function distanceParts(mm, units) {
+export function distanceQuantity(mm, units) {
   const scale = distanceScale(mm, units);
   return { value: roundTo(mm, scale).toFixed(scale.decimals), unit: scale.unit };
 }
 
 export function formatDistance(mm, units) {
-  const { value, unit } = distanceParts(mm, units);
+  const { value, unit } = distanceQuantity(mm, units);
   return `${value} ${unit}`;
 }

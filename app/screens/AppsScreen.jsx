@@ -1,10 +1,10 @@
-import { AppRow } from '../../components/AppRow.jsx';
-import { Card } from '../../components/Card.jsx';
-import { Choice } from '../../components/Choice.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { ListPage } from '../../components/ListPage.jsx';
-import { Loaded } from '../../components/Loaded.jsx';
-import { Summary } from '../../components/Summary.jsx';
+import { AppRow } from '../../components/apps/AppRow.jsx';
+import { Card } from '../../components/ui/Card.jsx';
+import { Choice } from '../../components/ui/Choice.jsx';
+import { EmptyState } from '../../components/ui/EmptyState.jsx';
+import { ListPage } from '../../components/layout/ListPage.jsx';
+import { Loaded } from '../../components/ui/Loaded.jsx';
+import { CardHeadline } from '../../components/ui/CardHeadline.jsx';
 import { useApps } from '../../hooks/useApps.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useStatus } from '../../hooks/useStatus.js';
@@ -44,9 +44,9 @@ export function AppsScreen({ navigation, route }) {
             <EmptyState icon="grid" text={empty} />
           ) : (
             <Card>
-              <Summary
+              <CardHeadline
                 title={`Across ${countLabel(apps.length, 'app')}`}
-                parts={formats.distanceParts(totalOf(apps, 'distanceMm'))}
+                quantities={formats.distanceQuantities(totalOf(apps, 'distanceMm'))}
               />
             </Card>
           )

@@ -1,11 +1,11 @@
 import { useLayoutEffect } from 'react';
-import { AppText } from '../../components/AppText.jsx';
-import { Arc } from '../../components/Arc.jsx';
+import { AppText } from '../../components/ui/AppText.jsx';
+import { Arc } from '../../components/layout/Arc.jsx';
 import { HabitCards } from '../../components/day/HabitCards.jsx';
 import { HomeApps } from '../../components/day/HomeApps.jsx';
 import { Odometer } from '../../components/day/Odometer.jsx';
-import { Loaded } from '../../components/Loaded.jsx';
-import { Page } from '../../components/Page.jsx';
+import { Loaded } from '../../components/ui/Loaded.jsx';
+import { Page } from '../../components/layout/Page.jsx';
 import { useDay } from '../../hooks/useDay.js';
 import { useShownDate } from '../../hooks/useShownDate.js';
 import { useStatus } from '../../hooks/useStatus.js';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Button } from '../../components/Button.jsx';
+import { Button } from '../../components/ui/Button.jsx';
 import { DistanceCard } from '../../components/charts/DistanceCard.jsx';
-import { DayRow } from '../../components/DayRow.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { ListPage } from '../../components/ListPage.jsx';
-import { Loaded } from '../../components/Loaded.jsx';
+import { DayRow } from '../../components/day/DayRow.jsx';
+import { EmptyState } from '../../components/ui/EmptyState.jsx';
+import { ListPage } from '../../components/layout/ListPage.jsx';
+import { Loaded } from '../../components/ui/Loaded.jsx';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useStatus } from '../../hooks/useStatus.js';

@@ -1,10 +1,10 @@
-import { AppRow } from '../../components/AppRow.jsx';
+import { AppRow } from '../../components/apps/AppRow.jsx';
 import { DistanceCard } from '../../components/charts/DistanceCard.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Loaded } from '../../components/Loaded.jsx';
-import { Page } from '../../components/Page.jsx';
-import { Row } from '../../components/Row.jsx';
-import { Section } from '../../components/Section.jsx';
+import { EmptyState } from '../../components/ui/EmptyState.jsx';
+import { Loaded } from '../../components/ui/Loaded.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { Row } from '../../components/ui/Row.jsx';
+import { Section } from '../../components/ui/Section.jsx';
 import { LateWindowSection } from '../../components/settings/LateWindowSection.jsx';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useNights } from '../../hooks/useNights.js';

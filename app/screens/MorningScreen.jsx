@@ -1,10 +1,10 @@
-import { AppText } from '../../components/AppText.jsx';
+import { AppText } from '../../components/ui/AppText.jsx';
 import { DistanceCard } from '../../components/charts/DistanceCard.jsx';
-import { DayRow } from '../../components/DayRow.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { Loaded } from '../../components/Loaded.jsx';
-import { Page } from '../../components/Page.jsx';
-import { Section } from '../../components/Section.jsx';
+import { DayRow } from '../../components/day/DayRow.jsx';
+import { EmptyState } from '../../components/ui/EmptyState.jsx';
+import { Loaded } from '../../components/ui/Loaded.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { Section } from '../../components/ui/Section.jsx';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useShownDate } from '../../hooks/useShownDate.js';

@@ -1,4 +1,4 @@
-import { Page } from '../../components/Page.jsx';
+import { Page } from '../../components/layout/Page.jsx';
 import { DataSection } from '../../components/settings/DataSection.jsx';
 import { DisplaySection } from '../../components/settings/DisplaySection.jsx';
 import { LateWindowSection } from '../../components/settings/LateWindowSection.jsx';

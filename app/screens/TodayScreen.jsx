@@ -1,14 +1,14 @@
 import { View } from 'react-native';
-import { Arc } from '../../components/Arc.jsx';
-import { Button } from '../../components/Button.jsx';
+import { Arc } from '../../components/layout/Arc.jsx';
+import { Button } from '../../components/ui/Button.jsx';
 import { AllTime } from '../../components/day/AllTime.jsx';
 import { HabitCards } from '../../components/day/HabitCards.jsx';
 import { HomeApps } from '../../components/day/HomeApps.jsx';
 import { LiveRoastOffer } from '../../components/day/LiveRoastOffer.jsx';
 import { Odometer } from '../../components/day/Odometer.jsx';
-import { Remark } from '../../components/day/Remark.jsx';
-import { Loaded } from '../../components/Loaded.jsx';
-import { Page } from '../../components/Page.jsx';
+import { RoastLine } from '../../components/day/RoastLine.jsx';
+import { Loaded } from '../../components/ui/Loaded.jsx';
+import { Page } from '../../components/layout/Page.jsx';
 import { useDay } from '../../hooks/useDay.js';
 import { useStatus } from '../../hooks/useStatus.js';
 
@@ -22,7 +22,7 @@ export function TodayScreen({ navigation }) {
           {day && <Odometer mm={day.totalMm} />}
           <AllTime />
         </View>
-        {day && <Remark mm={day.totalMm} />}
+        {day && <RoastLine mm={day.totalMm} />}
       </Arc>
       <Loaded query={query} onHome>
         {({ night, apps }) => (

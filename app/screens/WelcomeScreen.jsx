@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button.jsx';
+import { Button } from '../../components/ui/Button.jsx';
 import { Disclosure } from '../../components/welcome/Disclosure.jsx';
 import { Greeting } from '../../components/welcome/Greeting.jsx';
 import { PermissionHelp } from '../../components/welcome/PermissionHelp.jsx';

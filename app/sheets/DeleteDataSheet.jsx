@@ -1,8 +1,8 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText.jsx';
-import { Button } from '../../components/Button.jsx';
-import { Sheet } from '../../components/Sheet.jsx';
+import { AppText } from '../../components/ui/AppText.jsx';
+import { Button } from '../../components/ui/Button.jsx';
+import { Sheet } from '../../components/layout/Sheet.jsx';
 import { useDeleteAllData } from '../../hooks/useDeleteAllData.js';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
 

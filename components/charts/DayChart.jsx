@@ -6,7 +6,7 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { fonts } from '../../theme/fonts.js';
 import { shortDate } from '../../utils/labels.js';
 import { largestOf } from '../../utils/totals.js';
-import { AppText } from '../AppText.jsx';
+import { AppText } from '../ui/AppText.jsx';
 
 const HEIGHT = 140;
 const AXIS_WIDTH = 52;

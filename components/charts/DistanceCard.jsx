@@ -1,8 +1,8 @@
 import { useFormats } from '../../hooks/useFormats.js';
 import { distanceAxis } from '../../utils/axis.js';
 import { totalOf } from '../../utils/totals.js';
-import { Card } from '../Card.jsx';
-import { Summary } from '../Summary.jsx';
+import { Card } from '../ui/Card.jsx';
+import { CardHeadline } from '../ui/CardHeadline.jsx';
 import { DayChart } from './DayChart.jsx';
 
 /** The total of one distance `field` over `days`, and its chart. */
@@ -10,7 +10,11 @@ export function DistanceCard({ title, note, chartLabel, days, field }) {
   const formats = useFormats();
   return (
     <Card>
-      <Summary title={title} parts={formats.distanceParts(totalOf(days, field))} note={note} />
+      <CardHeadline
+        title={title}
+        quantities={formats.distanceQuantities(totalOf(days, field))}
+        note={note}
+      />
       <DayChart
         label={chartLabel}
         days={days}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { durationParts } from '../../utils/duration.js';
+import { durationQuantities } from '../../utils/duration.js';
 import { SplitShare } from './SplitShare.jsx';
 
 /** A day's typing time against its scrolling time. */
@@ -17,8 +17,16 @@ export function SplitBar({ day: { typingSeconds, scrollSeconds } }) {
         )}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-4">
-        <SplitShare label="Typing" swatch="bg-contrast" parts={durationParts(typingSeconds)} />
-        <SplitShare label="Scrolling" swatch="bg-accent" parts={durationParts(scrollSeconds)} />
+        <SplitShare
+          label="Typing"
+          swatch="bg-contrast"
+          quantities={durationQuantities(typingSeconds)}
+        />
+        <SplitShare
+          label="Scrolling"
+          swatch="bg-accent"
+          quantities={durationQuantities(scrollSeconds)}
+        />
       </View>
     </View>
   );

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { AppText } from '../AppText.jsx';
-import { Figure } from '../Figure.jsx';
+import { AppText } from '../ui/AppText.jsx';
+import { Figure } from '../ui/Figure.jsx';
 
-export function SplitShare({ label, swatch, parts }) {
+export function SplitShare({ label, swatch, quantities }) {
   return (
     <View>
       <View className="flex-row items-center gap-1.5">
@@ -11,7 +11,7 @@ export function SplitShare({ label, swatch, parts }) {
           {label}
         </AppText>
       </View>
-      <Figure parts={parts} variant="title" />
+      <Figure quantities={quantities} variant="title" />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useFormats } from '../../hooks/useFormats.js';
 import { useLifetime } from '../../hooks/useLifetime.js';
-import { AppText } from '../AppText.jsx';
+import { AppText } from '../ui/AppText.jsx';
 
 export function AllTime() {
   const lifetime = useLifetime();

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useStatus } from '../../hooks/useStatus.js';
 import { nightLabel } from '../../utils/labels.js';
-import { AppText } from '../AppText.jsx';
+import { AppText } from '../ui/AppText.jsx';
 import { SplitBar } from '../charts/SplitBar.jsx';
-import { Figure } from '../Figure.jsx';
+import { Figure } from '../ui/Figure.jsx';
 import { HabitCard } from './HabitCard.jsx';
 
 /** The cards of Today and of a past day. Those of Today pass no date, so their screens turn over too. */
@@ -20,7 +20,7 @@ export function HabitCards({ day, night }) {
       <HabitCard
         title="Late night"
         icon="moon"
-        figure={<Figure parts={formats.distanceParts(night.lateNightMm)} />}
+        figure={<Figure quantities={formats.distanceQuantities(night.lateNightMm)} />}
         note={nightLabel(night.date) + (isToday && status.isLate ? ', so far' : '')}
         onPress={open('LateNight', night.date)}
       />
@@ -29,7 +29,7 @@ export function HabitCards({ day, night }) {
         icon="sunrise"
         figure={
           day.wakeTime ? (
-            <Figure parts={formats.distanceParts(day.firstHourMm)} />
+            <Figure quantities={formats.distanceQuantities(day.firstHourMm)} />
           ) : (
             <AppText variant="figure">—</AppText>
           )

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { AppRow } from '../AppRow.jsx';
-import { AppText } from '../AppText.jsx';
+import { AppRow } from '../apps/AppRow.jsx';
+import { AppText } from '../ui/AppText.jsx';
 
 export function HomeApps({ title, apps, date, children }) {
   if (apps.length === 0) return null;

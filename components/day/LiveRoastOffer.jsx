@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { useRoast } from '../../hooks/useRoast.js';
 import { useSaveSettings } from '../../hooks/useSaveSettings.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { AppText } from '../AppText.jsx';
-import { Button } from '../Button.jsx';
-import { Card } from '../Card.jsx';
-import { NotificationsNote } from '../NotificationsNote.jsx';
+import { AppText } from '../ui/AppText.jsx';
+import { Button } from '../ui/Button.jsx';
+import { Card } from '../ui/Card.jsx';
+import { NotificationsNote } from '../settings/NotificationsNote.jsx';
 
 /** Asked once, and only after the user has seen what a roast is. */
 export function LiveRoastOffer() {

@@ -5,7 +5,7 @@ import { OdometerWheel } from './OdometerWheel.jsx';
 
 export function Odometer({ mm }) {
   const formats = useFormats();
-  const [{ value, unit }] = formats.distanceParts(mm);
+  const [{ value, unit }] = formats.distanceQuantities(mm);
   return (
     <View accessible role="heading" aria-level={2} aria-label={`${formats.distance(mm)} scrolled`}>
       <View aria-hidden className="flex-row items-end">

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { AppText } from '../AppText.jsx';
-import { Choice } from '../Choice.jsx';
+import { AppText } from '../ui/AppText.jsx';
+import { Choice } from '../ui/Choice.jsx';
 
 export function ChoiceRow({ title, ...choice }) {
   return (

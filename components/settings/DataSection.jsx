@@ -3,9 +3,9 @@ import { useSaveSettings } from '../../hooks/useSaveSettings.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useSkippedLines } from '../../hooks/useSkippedLines.js';
 import { countLabel } from '../../utils/labels.js';
-import { Icon } from '../Icon.jsx';
-import { Row } from '../Row.jsx';
-import { Section } from '../Section.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Row } from '../ui/Row.jsx';
+import { Section } from '../ui/Section.jsx';
 import { SwitchRow } from './SwitchRow.jsx';
 
 export function DataSection() {

@@ -1,6 +1,6 @@
 import { useSaveSettings } from '../../hooks/useSaveSettings.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { Section } from '../Section.jsx';
+import { Section } from '../ui/Section.jsx';
 import { ChoiceRow } from './ChoiceRow.jsx';
 
 export function DisplaySection() {

@@ -1,6 +1,6 @@
-import { AppIcon } from '../AppIcon.jsx';
-import { Icon } from '../Icon.jsx';
-import { Row } from '../Row.jsx';
+import { AppIcon } from '../apps/AppIcon.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Row } from '../ui/Row.jsx';
 
 export function ExclusionRow({ app, isExcluded, onToggle }) {
   return (

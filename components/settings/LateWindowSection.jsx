@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useSaveSettings } from '../../hooks/useSaveSettings.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { AppText } from '../AppText.jsx';
-import { Section } from '../Section.jsx';
+import { AppText } from '../ui/AppText.jsx';
+import { Section } from '../ui/Section.jsx';
 import { TimeRow } from './TimeRow';
 
 export function LateWindowSection() {

@@ -1,7 +1,7 @@
 import { useSaveSettings } from '../../hooks/useSaveSettings.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { NotificationsNote } from '../NotificationsNote.jsx';
-import { Section } from '../Section.jsx';
+import { NotificationsNote } from './NotificationsNote.jsx';
+import { Section } from '../ui/Section.jsx';
 import { SwitchRow } from './SwitchRow.jsx';
 import { TimeRow } from './TimeRow';
 

@@ -1,6 +1,6 @@
 import { Pressable, Switch, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette.js';
-import { AppText } from '../AppText.jsx';
+import { AppText } from '../ui/AppText.jsx';
 
 /** The label widens the switch's touch target. Screen readers and keyboards use the switch. */
 export function SwitchRow({ title, detail, value, disabled = false, onChange }) {

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { useFormats } from '../../hooks/useFormats.js';
-import { Row } from '../Row.jsx';
+import { Row } from '../ui/Row.jsx';
 
 /** A day on which no zone changes its clocks, so that every time exists. */
 const ORDINARY_DAY = '2001-01-10';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../AppText.jsx';
+import { AppText } from '../ui/AppText.jsx';
 
 /** The browser's time field. It saves on leaving it, since a half-typed time is valid too. */
 export function TimeRow({ title, value, onChange }) {

@@ -3,8 +3,8 @@ import { useSettings } from '../../hooks/useSettings.js';
 import { useStatus } from '../../hooks/useStatus.js';
 import { useOpenAccessibilitySettings } from '../../hooks/useSystemSettings.js';
 import { countLabel } from '../../utils/labels.js';
-import { Row } from '../Row.jsx';
-import { Section } from '../Section.jsx';
+import { Row } from '../ui/Row.jsx';
+import { Section } from '../ui/Section.jsx';
 
 const SERVICE = { off: 'Off', stalled: 'On but not running', running: 'On' };
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { AppText } from '../AppText.jsx';
-import { Card } from '../Card.jsx';
-import { Icon } from '../Icon.jsx';
+import { AppText } from '../ui/AppText.jsx';
+import { Card } from '../ui/Card.jsx';
+import { Icon } from '../ui/Icon.jsx';
 
 const PROMISES = [
   {

@@ -1,7 +1,7 @@
 import { Image, View } from 'react-native';
 import logo from '../../assets/icon-foreground.png';
-import { AppText } from '../AppText.jsx';
-import { Arc } from '../Arc.jsx';
+import { AppText } from '../ui/AppText.jsx';
+import { Arc } from '../layout/Arc.jsx';
 
 export function Greeting() {
   return (

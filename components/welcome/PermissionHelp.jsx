@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { AppText } from '../AppText.jsx';
-import { Arc } from '../Arc.jsx';
+import { AppText } from '../ui/AppText.jsx';
+import { Arc } from '../layout/Arc.jsx';
 
 const HELP = {
   off: {

@@ -1,9 +1,9 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { catchUp, readProgress } from '../../services/catchUp.js';
-import { OWN_PACKAGE } from '../../services/ownPackage.js';
-import { createScrollSource } from '../../services/scrollSource.js';
+import { catchUp, readProgress } from '../../services/recording/catchUp.js';
+import { OWN_PACKAGE } from '../../services/recording/ownPackage.js';
+import { createScrollSource } from '../../services/recording/scrollSource.js';
 import { createDatabase } from '../../storage/database.js';
 import { readDailyAppTotals, readLifetime, readStoredDays } from '../../storage/reports.js';
 import { sqliteFile } from './sqlite.js';

@@ -20,7 +20,7 @@ const banner = () => screen.queryByText('Tracking is off');
 
 /** The catalogue entries that the roast on Today could have come from. */
 function roastsShown() {
-  const line = screen.getByTestId('remark').props.children;
+  const line = screen.getByTestId('roast-line').props.children;
   return catalogue.filter(({ text }) => text.split(/\{\w+\}/).every((part) => line.includes(part)));
 }
 

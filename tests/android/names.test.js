@@ -9,7 +9,7 @@ const allKotlin = Object.values(kotlin).join('\n');
 const definition = kotlin['ScrollObserverModule.kt'];
 const services = readSources(path.join(ROOT, 'services'), /\.js$/);
 const phoneJavaScript = Object.entries(services)
-  .filter(([name]) => !name.startsWith('local') && !name.endsWith('.web.js'))
+  .filter(([name]) => !name.includes('local/') && !name.endsWith('.web.js'))
   .map(([, text]) => text)
   .join('\n');
 
@@ -42,9 +42,9 @@ test('a notification has the same fields on both sides', () => {
   expect(sorted(keysOf(sent))).toEqual(sorted(fieldsOf('NotificationArgument')));
 });
 
-test('orders have the same fields on both sides', () => {
+test('config have the same fields on both sides', () => {
   const [sent] = captures(phoneJavaScript, /return \{(\s*excludedPackages:[^}]*)\}/g);
-  expect(sorted(keysOf(sent))).toEqual(sorted(fieldsOf('OrdersArgument')));
+  expect(sorted(keysOf(sent))).toEqual(sorted(fieldsOf('ConfigArgument')));
 });
 
 test('every notification that JavaScript posts has a channel', () => {

@@ -123,11 +123,13 @@ test('the classes that the manifest and autolinking name are in the Kotlin', () 
     return captures(source, /^class (\w+ : \w+)\(\)/gm).map((header) => `${packageName}.${header}`);
   });
   const linked = expoModules.find((module) => module.name === 'scroll-observer');
-  expect(classes.sort()).toEqual([
-    `${linked.modules[0].classifier} : Module`,
-    `${nameOf(application.service[0])} : AccessibilityService`,
-    `${nameOf(application.receiver[0])} : BroadcastReceiver`,
-  ]);
+  expect(classes.sort()).toEqual(
+    [
+      `${linked.modules[0].classifier} : Module`,
+      `${nameOf(application.service[0])} : AccessibilityService`,
+      `${nameOf(application.receiver[0])} : BroadcastReceiver`,
+    ].sort(),
+  );
 });
 
 test('Android 10 is the oldest version', () => {

@@ -47,9 +47,12 @@ describe('the guard catches a planted', () => {
     ['dispatchGesture(null, null, null)', 'uses dispatchGesture'],
     ['takeScreenshot(0, null, null)', 'uses takeScreenshot'],
     ['serviceInfo = null', 'uses serviceInfo'],
-    ['Watch(this)', 'uses this'],
+    ['RecordingSession(this)', 'uses this'],
   ])('%s in the service', (line, violation) => {
-    const planted = sources[SERVICE].replace('watch?.record(entry)', (call) => `${line}\n${call}`);
+    const planted = sources[SERVICE].replace(
+      'session?.record(entry)',
+      (call) => `${line}\n${call}`,
+    );
     expect(codeViolations({ [SERVICE]: planted })).toContain(`${SERVICE} ${violation}`);
   });
 
@@ -57,9 +60,9 @@ describe('the guard catches a planted', () => {
     ['New.kt', 'import android.view.accessibility.*', 'an accessibility class'],
     ['New.kt', 'class Second : AccessibilityService()', 'an accessibility class'],
     ['New.kt', 'fun ScrollObserverService.peek() = windows', 'the service itself'],
-    ['Watch.kt', 'import android.view.WindowManager', 'a view, window or overlay'],
-    ['Watch.kt', 'val read = app.javaClass.getMethod("getWindows")', 'reflection'],
-    ['Phone.kt', 'import java.net.URL', 'the network'],
+    ['RecordingSession.kt', 'import android.view.WindowManager', 'a view, window or overlay'],
+    ['RecordingSession.kt', 'val read = app.javaClass.getMethod("getWindows")', 'reflection'],
+    ['AndroidEffects.kt', 'import java.net.URL', 'the network'],
     ['core/Journal.kt', 'import android.util.Log', 'Android'],
   ])('line in %s: %s', (name, line, what) => {
     const planted = { ...sources, [name]: `${sources[name] ?? ''}\n${line}\n` };

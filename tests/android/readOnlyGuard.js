@@ -16,7 +16,7 @@ const SERVICE_VOCABULARY = words(`
   accessibility AccessibilityEvent TYPE_VIEW_SCROLLED TYPE_VIEW_TEXT_CHANGED applicationContext
   onServiceConnected onAccessibilityEvent onConfigurationChanged onInterrupt onUnbind onDestroy
 
-  app scrolldistance observer core ScrollObserverService Watch Entry Scroll Typing watch start stop
+  app scrolldistance observer core ScrollObserverService RecordingSession Entry Scroll Typing session start stop
   record measurePanel guarded connected disconnect ended event entry intent newConfig now ts
 
   eventType packageName className deltaX deltaY scrollDeltaX scrollDeltaY scrollX scrollY

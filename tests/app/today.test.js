@@ -14,7 +14,7 @@ import {
 } from './support/phone.jsx';
 
 const card = (name) => screen.getByRole('button', { name });
-const roast = () => screen.queryByTestId('remark')?.props.children;
+const roast = () => screen.queryByTestId('roast-line')?.props.children;
 const offer = () => screen.queryByText('Want these while you scroll?');
 
 describe('refreshing', () => {

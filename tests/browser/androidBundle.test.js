@@ -26,6 +26,6 @@ test('the Android bundle builds, with its styles and without the stand-in', asyn
   const matching = (pattern) => ownSources.filter((source) => pattern.test(source));
 
   assert.equal(matching(/app\/screens\/TodayScreen|scroll-observer\/index/).length, 2);
-  assert.deepEqual(matching(/preview\/|\.web\.|services\/local|scripts\/|tests\//), []);
+  assert.deepEqual(matching(/preview\/|\.web\.|platform\/local|scripts\/|tests\//), []);
   assert.ok((await read('.js')).includes('"--onHome":{light:'), 'The palette is missing.');
 });

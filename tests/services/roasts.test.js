@@ -78,7 +78,7 @@ describe('a live roast', () => {
   test.each([[{}], [{ ...LIVE, roastLevel: 'off' }]])('never comes with %j', async (settings) => {
     const phone = await createPhone({ settings });
     await phone.keepScrolling({ mm: 400, everyMs: 5 * SECOND, forMs: 25 * MINUTE });
-    expect([phone.notifier.posted, phone.wakes]).toEqual([[], 0]);
+    expect([phone.notifier.posted, phone.taskRuns]).toEqual([[], 0]);
   });
 
   test('follows a new tier within a minute, then waits out 15 minutes, and replaces the last', async () => {
@@ -92,7 +92,7 @@ describe('a live roast', () => {
     expect(rest).toEqual([first + 15, first + 30]);
     expect(phone.posted('roast').map((note) => lineOf(note.body).tier)).toEqual([1, 2, 3]);
     expect(phone.notifier.showing()).toHaveLength(1);
-    expect(phone.wakes).toBeLessThan(7);
+    expect(phone.taskRuns).toBeLessThan(7);
   });
 
   test('follows each 20 minutes of nearly unbroken scrolling', async () => {
@@ -116,8 +116,8 @@ describe('a live roast', () => {
     const phone = await createPhone({ settings: LIVE });
     await phone.scroll(12_000);
     await phone.clock.advance(HOUR);
-    expect(phone.wakes).toBe(0);
-    await phone.tracker.wake();
+    expect(phone.taskRuns).toBe(0);
+    await phone.tracker.runInBackground();
     await phone.keepScrolling({ mm: 100, everyMs: 5 * SECOND, forMs: 3 * MINUTE });
     expect(phone.notifier.posted).toEqual([]);
   });
@@ -127,7 +127,7 @@ describe('a live roast', () => {
     await phone.scroll(12_000);
     await phone.tracker.resume();
     expect(phone.notifier.posted).toEqual([]);
-    await phone.tracker.wake();
+    await phone.tracker.runInBackground();
     expect(phone.notifier.showing()).toMatchObject([{ title: '12.0 m scrolled today' }]);
     await phone.tracker.saveSettings({ roastLevel: 'off' });
     expect(phone.notifier.showing()).toEqual([]);
@@ -146,7 +146,7 @@ describe('a live roast', () => {
         await phone.keepScrolling(scrolling);
         const before = phone.notifier.posted.length;
         await phone.clock.advance(restMs + 20 * SECOND);
-        await phone.tracker.wake();
+        await phone.tracker.runInBackground();
         expect(phone.notifier.posted).toHaveLength(before);
       }
       const minutes = minutesIn(phone, 0);

@@ -37,7 +37,7 @@ test('a week unopened gives seven right summaries of each kind, with one wake fo
   expect(phone.posted('morning').map((note) => note.body.slice(0, 19))).toEqual(
     metres.map((each) => `You scrolled ${each}.0 m.`),
   );
-  expect(phone.wakes).toBe(14);
+  expect(phone.taskRuns).toBe(14);
 });
 
 test("the morning report has yesterday's total and first hour, and the night just ended", async () => {
@@ -80,7 +80,7 @@ test.each([
   });
   for (let step = 0; step < 3 * 48; step++) {
     await phone.clock.advance(30 * MINUTE);
-    if (step % 2) await phone.tracker.wake();
+    if (step % 2) await phone.tracker.runInBackground();
   }
   expect(times(phone.posted('morning'))).toEqual(fired);
 });
@@ -98,7 +98,7 @@ test('midnight fires once a day where the clocks skip it', async () => {
 test('after days switched off, only the latest is sent, and it names the right day', async () => {
   const phone = await createPhone({ settings: { ...MIDNIGHT, ...MORNING } });
   phone.clock.set(Date.parse('2027-01-11T06:00Z'));
-  await phone.tracker.wake();
+  await phone.tracker.runInBackground();
   expect(dates(phone.posted('midnight'))).toEqual(['2027-01-10']);
   expect(dates(phone.posted('morning'))).toEqual(['2027-01-09']);
 });
@@ -112,7 +112,7 @@ test('flying west over midnight does not repeat a summary, and flying east skips
   ]) {
     await phone.clock.advance(hours * HOUR);
     offset = next;
-    await phone.tracker.wake();
+    await phone.tracker.runInBackground();
   }
   expect(dates(phone.posted('midnight'))).toEqual(['2027-01-06', '2027-01-07', '2027-01-08']);
 });
@@ -120,7 +120,7 @@ test('flying west over midnight does not repeat a summary, and flying east skips
 test('summaries resume after a clock that was a year fast is put right', async () => {
   const phone = await createPhone({ now: '2028-01-06T12:00Z', settings: MIDNIGHT });
   phone.clock.set(Date.parse('2027-01-06T12:00Z'));
-  await phone.tracker.wake();
+  await phone.tracker.runInBackground();
   await phone.clock.advance(DAY);
   expect(dates(phone.posted('midnight'))).toEqual(['2027-01-06']);
 });
@@ -144,7 +144,7 @@ describe('with a scroll session open at midnight', () => {
     expect(phone.notifier.showing()).toMatchObject([
       { onlyIfShowing: true, body: expect.stringContaining('You scrolled 74 cm.') },
     ]);
-    expect(phone.wakes).toBeLessThan(6);
+    expect(phone.taskRuns).toBeLessThan(6);
   });
 
   test('one that was dismissed does not come back', async () => {
@@ -162,7 +162,11 @@ test('a summary that could not be posted is sent by the next wake, once', async 
   await phone.waitUntil('2027-01-07T00:05Z');
   expect(JSON.parse(phone.recorderFiles.orders).summaryAt).toBe(Date.parse('2027-01-07T00:00Z'));
   await phone.reboot();
-  await Promise.all([phone.tracker.wake(), phone.tracker.resume(), phone.tracker.wake()]);
+  await Promise.all([
+    phone.tracker.runInBackground(),
+    phone.tracker.resume(),
+    phone.tracker.runInBackground(),
+  ]);
   expect(dates(phone.posted('midnight'))).toEqual(['2027-01-06']);
 });
 
@@ -193,6 +197,6 @@ describe('without permission', () => {
     phone.notifier.setPermission('denied');
     await phone.clock.advance(3 * DAY);
     expect(await phone.tracker.settings()).toMatchObject({ ...OFF, notificationsRefused: true });
-    expect(phone.wakes).toBe(1);
+    expect(phone.taskRuns).toBe(1);
   });
 });

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { createScrollSource } from '../../services/scrollSource.js';
+import { createScrollSource } from '../../services/recording/scrollSource.js';
 import { createPhone, DAY, FEED, HOUR, intercept, NOTES } from '../support/phone.js';
 
 const TODAY = '2027-01-06';
@@ -72,13 +72,13 @@ test('raw events go after two days, and no total changes', async () => {
   await phone.scroll(700);
   await phone.recorder.record({ type: 'screen', on: false });
   await phone.clock.advance(2 * DAY);
-  await phone.tracker.wake();
+  await phone.tracker.runInBackground();
   const totals = () => Promise.all([phone.day(TODAY), phone.tracker.apps(TODAY, TODAY)]);
   const before = await totals();
   expect([await count(phone, 'scrollEvent'), await count(phone, 'screenOnEvent')]).toEqual([2, 1]);
 
   await phone.clock.advance(1);
-  await phone.tracker.wake();
+  await phone.tracker.runInBackground();
   expect([await count(phone, 'scrollEvent'), await count(phone, 'screenOnEvent')]).toEqual([0, 0]);
   expect(await totals()).toEqual(before);
   expect(await phone.tracker.lifetime()).toEqual({ allTimeMm: 700, firstTrackedDate: TODAY });
@@ -196,7 +196,7 @@ describe('deleting all data', () => {
       return call();
     });
     await phone.scroll(3_000_000);
-    await Promise.all([phone.tracker.tick(), phone.tracker.wake()]);
+    await Promise.all([phone.tracker.tick(), phone.tracker.runInBackground()]);
     await deleting;
     await phone.tracker.tick();
     expect((await phone.tracker.lifetime()).allTimeMm).toBe(0);

@@ -27,7 +27,7 @@ describe.each([
     const { phone, sound } = await spoiledPhone();
     const spoiled = readFileSync(phone.databasePath);
     await phone.scroll(20);
-    await phone.tracker.wake();
+    await phone.tracker.runInBackground();
     expect((await phone.tracker.tick()).problem).toBe(problem);
     await expect(phone.day('2027-01-06')).rejects.toThrow('Your history');
     expect((await phone.tracker.lifetime()).allTimeMm).toBe(100);

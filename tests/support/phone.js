@@ -28,7 +28,7 @@ export async function createPhone({ settings = {}, ...options } = {}) {
   const phone = {
     ...platform,
     tracker: createTracker(platform),
-    wakes: 0,
+    taskRuns: 0,
     async reboot(changes) {
       await phone.tracker.close();
       phone.tracker = createTracker({ ...platform, ...changes });
@@ -50,9 +50,9 @@ export async function createPhone({ settings = {}, ...options } = {}) {
     day: async (date) => (await phone.tracker.days(date, date))[0],
     posted: (id) => platform.notifier.posted.filter((note) => note.id === id),
   };
-  recorder.onWake(() => {
-    phone.wakes += 1;
-    return phone.tracker.wake();
+  recorder.onTask(() => {
+    phone.taskRuns += 1;
+    return phone.tracker.runInBackground();
   });
   await phone.tracker.saveSettings(settings);
   return phone;

@@ -2,9 +2,9 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sqliteFile } from '../../scripts/node/sqlite.js';
-import { createLocalClock } from '../../services/localClock.js';
-import { createLocalNotifier } from '../../services/localNotifier.js';
-import { createLocalRecorder } from '../../services/localRecorder.js';
+import { createLocalClock } from '../../services/platform/local/clock.js';
+import { createLocalNotifier } from '../../services/platform/local/notifier.js';
+import { createLocalRecorder } from '../../services/platform/local/recorder.js';
 
 const root = mkdtempSync(join(tmpdir(), 'scroll-test-'));
 afterAll(() => rmSync(root, { recursive: true, force: true }));

@@ -1,8 +1,8 @@
-import { isBanner } from './banner.js';
+import { isAutoSlide } from './carousel.js';
 import { clipName, forgetViews, recallApp } from './memory.js';
 import { readMove } from './readers/index.js';
 import { changesLayout, describeScreen } from './screen.js';
-import { isEcho } from './twins.js';
+import { isEcho } from './duplicates.js';
 
 /** Raise this when the saved shape changes: an older state then costs only its baselines. */
 const STATE_VERSION = 1;
@@ -49,7 +49,7 @@ export function createMeter(saved) {
     if (y < 0) y = -y;
     if (x + y < 0.5 || x * x + y * y > jumpPx * jumpPx) return null;
     if (isEcho(app, className, ts, move)) return null;
-    if (x > y && isBanner(app, className, ts, move.x)) return null;
+    if (x > y && isAutoSlide(app, className, ts, move.x)) return null;
     return {
       type: 'scroll',
       ts,

@@ -69,7 +69,7 @@ function listenersOf(source) {
   };
 }
 
-const services = jest.requireMock('../../../services/app.js');
+const services = jest.requireMock('../../../services/sharedTracker.js');
 
 afterEach(async () => {
   cleanup();
@@ -94,7 +94,7 @@ export async function createPhone({
 
   function startProcess() {
     services.tracker = createTracker(platform);
-    recorder.onWake(services.tracker.wake);
+    recorder.onTask(services.tracker.runInBackground);
   }
 
   startProcess();

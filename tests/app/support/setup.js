@@ -1,5 +1,5 @@
 // Only what needs a device is replaced. The tracker is the real one, rebuilt for each test.
-jest.mock('../../../services/app.js', () => ({ __esModule: true, tracker: null }));
+jest.mock('../../../services/sharedTracker.js', () => ({ __esModule: true, tracker: null }));
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),

@@ -1,5 +1,5 @@
 // ScrollView, RecyclerView, ViewPager, Chromium and React Native: exact steps in pixels.
-import { lessAdvance, noteDelta } from '../twins.js';
+import { lessAdvance, noteDelta } from '../duplicates.js';
 import { hasDelta, hasIndex, hasZeroDelta, isLazyPosition } from './fields.js';
 
 /** A delta beside a lazy list's made-up position is in the same made-up units. */

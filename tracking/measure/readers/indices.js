@@ -3,7 +3,7 @@ import { addView, latestView, moveToFront, nearestView } from '../memory.js';
 import { estimated } from '../move.js';
 import { newRowGauge, observeRows, priceItems, screensMoved } from '../rowGauge.js';
 import { isSameGesture } from '../timing.js';
-import { deltasCoverIndices, hasGivenDeltas } from '../twins.js';
+import { deltasCoverIndices, hasGivenDeltas } from '../duplicates.js';
 import { hasIndex, hasZeroDelta } from './fields.js';
 
 const KIND = 'index';

@@ -3,7 +3,7 @@ import { addView, latestView, moveToFront, nearestView } from '../memory.js';
 import { measured } from '../move.js';
 import { continuesWithNewRange, isBackAtTop, isZoom } from '../pages.js';
 import { isSameGesture } from '../timing.js';
-import { deltasCover, noteAdvance } from '../twins.js';
+import { deltasCover, noteAdvance } from '../duplicates.js';
 import { hasDelta, hasPosition, isPosition } from './fields.js';
 
 const KIND = 'position';
