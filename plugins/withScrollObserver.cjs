@@ -1,6 +1,6 @@
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 const { cp } = require('node:fs/promises');
 const path = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
 
 const SERVICE = 'app.scrolldistance.observer.ScrollObserverService';
 const RECEIVER = 'app.scrolldistance.observer.AlarmReceiver';
@@ -28,6 +28,12 @@ const receiver = {
   'intent-filter': [{ action: DISTURBANCES.map((name) => named(`android.intent.action.${name}`)) }],
 };
 
+/** Replaces Expo's way of starting JavaScript for the periodic task. */
+const appLoader = named('org.unimodules.core.AppLoader#react-native-headless', {
+  'android:value': 'app.scrolldistance.observer.LastingAppLoader',
+  'tools:replace': 'android:value',
+});
+
 /** Lets us read the labels and icons of apps that can be launched, and of the launcher. */
 const queries = {
   intent: ['LAUNCHER', 'HOME'].map((category) => ({
@@ -46,6 +52,8 @@ function declareObserver(config) {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults);
   application.service = including(application.service, service);
   application.receiver = including(application.receiver, receiver);
+  application['meta-data'] = including(application['meta-data'], appLoader);
+  AndroidConfig.Manifest.ensureToolsAvailable(config.modResults);
   application.$['android:dataExtractionRules'] = '@xml/no_data_extraction';
   // This replaces the template's query for web browsers. The app opens no links.
   config.modResults.manifest.queries = [queries];

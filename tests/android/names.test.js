@@ -1,4 +1,7 @@
 import path from 'node:path';
+import { KINDS, PLAIN_SUMMARY } from '../../services/notifications/kinds.js';
+import { createNotifier } from '../../services/notifications/notifier.js';
+import { createPhone, DAY, FEED, intercept, MINUTE } from '../support/phone.js';
 import { captures, MODULE, readNativeSources, readSources, ROOT } from './sources.js';
 
 // The Kotlin that imports Android is compiled only by a phone build. These tests catch the
@@ -8,16 +11,37 @@ const kotlin = readNativeSources();
 const allKotlin = Object.values(kotlin).join('\n');
 const definition = kotlin['ScrollObserverModule.kt'];
 const services = readSources(path.join(ROOT, 'services'), /\.js$/);
-const phoneJavaScript = Object.entries(services)
-  .filter(([name]) => !name.includes('local/') && !name.endsWith('.web.js'))
-  .map(([, text]) => text)
-  .join('\n');
 
 const sorted = (names) => [...new Set(names)].sort();
-const count = (list = '') => list.split(',').filter((item) => item.trim()).length;
 const fieldsOf = (record) =>
-  captures(definition.match(`class ${record} : Record \\{[^}]*`)[0], /@Field\s+var (\w+)/g);
-const keysOf = (objectBody) => captures(objectBody, /(?:^|,)\s*(\w+)/g);
+  sorted(captures(allKotlin.match(`class ${record} : Record \\{[^}]*`)[0], /@Field\s+var (\w+)/g));
+
+/** Every call that reaches the native module while each of the tracker's features is used. */
+const calls = [];
+const argumentOf = (wanted) => calls.findLast(({ name }) => name === wanted).args[0];
+
+beforeAll(async () => {
+  const settings = Object.fromEntries(Object.values(KINDS).map((kind) => [kind.setting, true]));
+  const phone = await createPhone({ settings });
+  const noting = (object) =>
+    intercept(object, (name, call, args) => calls.push({ name, args }) && call());
+  const tray = {
+    notificationsEnabled: () => true,
+    postNotification() {},
+    cancelNotification() {},
+    cancelAllNotifications() {},
+  };
+  await phone.restartApp({
+    recorder: noting(phone.recorder),
+    notifier: createNotifier(noting(tray), phone.clock, async () => {}),
+  });
+  const { tracker } = phone;
+  await phone.keepScrolling({ mm: 500, everyMs: MINUTE, forMs: 25 * MINUTE });
+  await phone.clock.advance(DAY);
+  await Promise.all([tracker.tick(), tracker.knownApps(), tracker.appIcon(FEED)]);
+  await Promise.all([tracker.openAccessibilitySettings(), tracker.openNotificationSettings()]);
+  await tracker.deleteAllData();
+});
 
 test('JavaScript asks for the module by the name that Kotlin gives it', () => {
   const [name] = captures(definition, /\bName\("(\w+)"\)/g);
@@ -26,36 +50,37 @@ test('JavaScript asks for the module by the name that Kotlin gives it', () => {
   );
 });
 
-test('JavaScript calls exactly the functions that Kotlin defines, with as many arguments', () => {
-  const defined = [...definition.matchAll(/Function\("(\w+)"\) \{(?: (\w+: .*?) ->)?/g)].map(
-    ([, name, parameters]) => `${name}/${count(parameters)}`,
-  );
-  const called = [...phoneJavaScript.matchAll(/\b(?:recorder|native)\.(\w+)\(([^)]*)/g)].map(
-    ([, name, given]) => `${name}/${count(given.replace(/\{[^}]*\}/g, 'object'))}`,
+test('JavaScript calls exactly the async functions that Kotlin defines, with as many arguments', () => {
+  const defined = [...definition.matchAll(/AsyncFunction\("(\w+)"\) \{(?: (\w+: .*?) ->)?/g)].map(
+    ([, name, parameters]) => `${name}/${parameters?.split(',').length ?? 0}`,
   );
   expect(defined).toContain('readJournal/3');
-  expect(sorted(called)).toEqual(sorted(defined));
+  expect(sorted(calls.map(({ name, args }) => `${name}/${args.length}`))).toEqual(sorted(defined));
 });
 
-test('a notification has the same fields on both sides', () => {
-  const [sent] = captures(phoneJavaScript, /native\.postNotification\(\{([^}]*)\}/g);
-  expect(sorted(keysOf(sent))).toEqual(sorted(fieldsOf('NotificationArgument')));
+test("the phone's clock calls the functions that are not async", () => {
+  const names = captures(definition, /\bFunction\("(\w+)"\)/g);
+  expect(names).not.toEqual([]);
+  for (const name of names) expect(services['platform/current.js']).toContain(`.${name}(`);
 });
 
-test('config have the same fields on both sides', () => {
-  const [sent] = captures(phoneJavaScript, /return \{(\s*excludedPackages:[^}]*)\}/g);
-  expect(sorted(keysOf(sent))).toEqual(sorted(fieldsOf('ConfigArgument')));
+test.each([
+  ['NotificationArgument', () => argumentOf('postNotification')],
+  ['ConfigArgument', () => argumentOf('configure')],
+  ['BudgetArgument', () => argumentOf('configure').scrollBudget],
+])('%s has the same fields on both sides', (record, sent) => {
+  expect(sorted(Object.keys(sent()))).toEqual(fieldsOf(record));
 });
 
-test('every notification that JavaScript posts has a channel', () => {
-  const posted = captures(phoneJavaScript, /notifier\.schedule\(\s*'(\w+)'/g);
-  const kinds = captures(kotlin['Notifications.kt'], /[A-Z]+\("(\w+)", R\.string/g);
-  expect(sorted([...posted, 'plain'])).toEqual(sorted(kinds));
+test('Kotlin knows each importance, and the id of its own notification', () => {
+  const source = kotlin['Notifications.kt'];
+  for (const { importance } of Object.values(KINDS)) expect(source).toContain(`"${importance}" to`);
+  expect(source).toContain(`id = "${PLAIN_SUMMARY}"`);
 });
 
 test('JavaScript registers the task that Kotlin starts', () => {
   const [task] = captures(kotlin['HeadlessTask.kt'], /taskKey = "(\w+)"/g);
-  expect(phoneJavaScript).toContain(`registerHeadlessTask('${task}'`);
+  expect(services['tasks.js']).toContain(`registerHeadlessTask('${task}'`);
 });
 
 test("Kotlin's own link has the app's scheme", () => {

@@ -1,8 +1,8 @@
+import { XML } from 'expo/config-plugins';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { XML } from 'expo/config-plugins';
 import { settingsViolations } from './readOnlyGuard.js';
 import { captures, MODULE, readNativeSources, readSources, ROOT } from './sources.js';
 
@@ -183,6 +183,29 @@ test('the activity keeps the link of the last notification tapped', () => {
   expect(generated('app/src/main/java/app/scrolldistance/tracker/MainActivity.kt')).toMatch(
     /class MainActivity.*\n.*\n\s*override fun onNewIntent.*\n\s*setIntent\(intent\)/,
   );
+});
+
+test('the activity drops the link that it was first opened with', () => {
+  expect(generated('app/src/main/java/app/scrolldistance/tracker/MainActivity.kt')).toMatch(
+    /fun onCreate\(.*\n.*\n.*LAUNCHED_FROM_HISTORY\n.*savedInstanceState != null.*intent\.data = null/,
+  );
+});
+
+test("the periodic task's runtime is started by our loader, in place of Expo's", () => {
+  const expo = readFileSync(
+    path.join(ROOT, 'node_modules/expo-modules-core/android/src/main/AndroidManifest.xml'),
+    'utf8',
+  );
+  const { $: loader } = application['meta-data'].find((entry) =>
+    expo.includes(`"${nameOf(entry)}"`),
+  );
+  expect(loader['tools:replace']).toBe('android:value');
+  const name = loader['android:value'].replace('app.scrolldistance.observer.', '');
+  expect(readNativeSources()[`${name}.kt`]).toContain(': HeadlessAppLoader');
+});
+
+test('no development launcher is linked, since it crashes after a headless start', () => {
+  expect(expoModules.map((module) => module.name).join()).not.toContain('dev-launcher');
 });
 
 test('a prebuild over the last one changes nothing', () => {

@@ -38,7 +38,7 @@ describe('the guard catches a planted', () => {
     ['event.contentDescription', 'uses contentDescription'],
     ['event.source', 'uses source'],
     ['event.toString()', 'lets the event escape'],
-    ['Entry.Typing(now, "//$event")', 'lets the event escape'],
+    ['Entry.typing(now, "//$event")', 'lets the event escape'],
     ['val ended = event', 'lets the event escape'],
     ['event.apply { toString() }', 'lets the event escape'],
     ['rootInActiveWindow', 'uses rootInActiveWindow'],

@@ -16,7 +16,7 @@ const SERVICE_VOCABULARY = words(`
   accessibility AccessibilityEvent TYPE_VIEW_SCROLLED TYPE_VIEW_TEXT_CHANGED applicationContext
   onServiceConnected onAccessibilityEvent onConfigurationChanged onInterrupt onUnbind onDestroy
 
-  app scrolldistance observer core ScrollObserverService RecordingSession Entry Scroll Typing session start stop
+  app scrolldistance observer core ScrollObserverService RecordingSession Entry Scroll typing session start stop
   record measurePanel guarded connected disconnect ended event entry intent newConfig now ts
 
   eventType packageName className deltaX deltaY scrollDeltaX scrollDeltaY scrollX scrollY
@@ -65,7 +65,11 @@ function serviceViolations(code) {
   return violations;
 }
 
-function otherViolations(name, code) {
+/** A name that is only compared with. */
+const LABEL_CLASS = 'className == "android.widget.TextView"';
+
+function otherViolations(name, source) {
+  const code = source.replace(LABEL_CLASS, '');
   const violations = Object.entries(BANNED_ELSEWHERE)
     .filter(([, pattern]) => pattern.test(code))
     .map(([what]) => `uses ${what}`);
