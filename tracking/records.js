@@ -1,10 +1,29 @@
 export const MAX_LINE_LENGTH = 4096;
 
+/**
+ * One line of the journal. docs/android.md says when each is written.
+ *
+ * @typedef {{ ts: number } & (
+ *   { type: 'context', utcOffsetMinutes: number } & Display |
+ *   { type: 'start', screenOn: boolean, bootTs: number | null, exitTs: number | null } |
+ *   { type: 'stop', reason: 'off' | 'shutdown' } |
+ *   { type: 'scroll', packageName: string, className: string | null, deltaX: number,
+ *     deltaY: number, scrollX: number, scrollY: number, maxScrollX: number, maxScrollY: number,
+ *     fromIndex: number, toIndex: number, itemCount: number } |
+ *   { type: 'text', packageName: string } |
+ *   { type: 'screen', on: boolean, locked: boolean } |
+ *   { type: 'unlock' }
+ * )} JournalRecord
+ *
+ * @typedef {{ xdpi: number, ydpi: number, densityDpi: number, width: number, height: number }} Display
+ */
+
 const YEAR_9000 = Date.UTC(9000, 0);
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 const { isFinite } = Number;
 const isName = (value) => typeof value === 'string' && value !== '';
+const timeOrNull = (value) => (isFinite(value) ? value : null);
 const isSize = (value) => isFinite(value) && value >= 1 && value <= 100_000;
 
 function scrollRecord(raw) {
@@ -49,7 +68,7 @@ function contextRecord({ ts, utcOffsetMinutes, xdpi, ydpi, densityDpi, width, he
   return { type: 'context', ts, utcOffsetMinutes, xdpi, ydpi, densityDpi, width, height };
 }
 
-/** One journal line as a record with its unset fields filled in, or null if the line is damaged. */
+/** @returns {JournalRecord | null} The line with its unset fields filled in, or null if damaged. */
 export function parseRecord(line) {
   if (line.length > MAX_LINE_LENGTH) return null;
   let raw;
@@ -69,9 +88,19 @@ export function parseRecord(line) {
     case 'context':
       return contextRecord(raw);
     case 'screen':
-      return typeof raw.on === 'boolean' ? { type: 'screen', ts, on: raw.on } : null;
+      return typeof raw.on === 'boolean'
+        ? { type: 'screen', ts, on: raw.on, locked: raw.locked !== false }
+        : null;
     case 'start':
-      return { type: 'start', ts, screenOn: raw.screenOn !== false };
+      return {
+        type: 'start',
+        ts,
+        screenOn: raw.screenOn !== false,
+        bootTs: timeOrNull(raw.bootTs),
+        exitTs: timeOrNull(raw.exitTs),
+      };
+    case 'stop':
+      return { type: 'stop', ts, reason: raw.reason === 'shutdown' ? 'shutdown' : 'off' };
     case 'unlock':
       return { type: 'unlock', ts };
     default:

@@ -48,9 +48,24 @@ function wavering(random, pxPerDp) {
     : drag;
 }
 
-/** `jitterMs` is how late a record may be stamped; `lateFrames`, how late a lazy list may first report. */
+/** A finger that moves the content and stops before it lifts, so that nothing flings. */
+function drag(random, pxPerDp) {
+  const count = random.whole(15, 45);
+  const peak = (random.between(80, 450) * pxPerDp * Math.PI) / (2 * count);
+  return frames(count, (frame) => peak * Math.sin((Math.PI * (frame + 0.5)) / count));
+}
+
+const CALM = { jitterMs: 0, lateFrames: 0, gestures: 36, droppedShare: 0 };
+
+/**
+ * `jitterMs` is how late a record may be stamped; `lateFrames`, how late a lazy list may first
+ * report; `gestures`, how many a visit has; `droppedShare`, how many reports never arrive.
+ */
 export const STYLES = {
-  steady: { speeds: steady, jitterMs: 0, lateFrames: 0 },
-  brisk: { speeds: brisk, jitterMs: 4, lateFrames: 1 },
-  wavering: { speeds: wavering, jitterMs: 12, lateFrames: 5 },
+  steady: { ...CALM, speeds: steady },
+  brisk: { ...CALM, speeds: brisk, jitterMs: 4, lateFrames: 1 },
+  wavering: { ...CALM, speeds: wavering, jitterMs: 12, lateFrames: 5 },
+  'short visits': { ...CALM, speeds: steady, gestures: 5 },
+  'drags only': { ...CALM, speeds: drag, jitterMs: 4, lateFrames: 1 },
+  'dropped reports': { ...CALM, speeds: steady, jitterMs: 4, droppedShare: 0.05 },
 };

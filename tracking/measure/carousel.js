@@ -1,7 +1,8 @@
-// A banner that advances by itself: sideways slides of one size at a steady beat.
+// A carousel that advances by itself: sideways slides of one size at a steady beat.
 import { addView, latestView, moveToFront } from './memory.js';
 import { isWithin } from './timing.js';
 
+/** The name by which saved states know it. */
 const KIND = 'banner';
 const SLIDE_GAP_MS = 600;
 /** Two seconds, less the jitter of event delivery. */
@@ -14,7 +15,7 @@ const MAX_MISSED_BEATS = 3;
 const isNearBeat = (ms, expectedMs, beatMs) =>
   Math.abs(ms - expectedMs) <= Math.max(200, 0.05 * beatMs);
 
-/** A banner that rewinds from its last slide to its first moves back by a whole number of them. */
+/** A carousel that rewinds from its last slide to its first moves back by a whole number of them. */
 function isSameSize(a, b) {
   const small = Math.min(Math.abs(a), Math.abs(b));
   const large = Math.max(Math.abs(a), Math.abs(b));

@@ -29,8 +29,15 @@ export function noteDelta(app, className, ts, isVertical) {
 export const hasGivenDeltas = (app, className) =>
   app.deltaSources.some((source) => source.className === className);
 
-const isBehind = (source, sinceTs, ts) =>
-  source.ts <= ts && (source.ts > sinceTs || ts - source.ts <= LAG_MS);
+const isBehind = (deltaTs, sinceTs, ts) =>
+  deltaTs <= ts && (deltaTs > sinceTs || ts - deltaTs <= LAG_MS);
+
+/**
+ * Whether deltas may tell of a page that was turned between `sinceTs` and `ts`. If they came with
+ * the pager's last report, they may be about to follow this one.
+ */
+export const deltasCoverPage = ({ swipedTs }, sinceTs, ts) =>
+  swipedTs !== null && isBehind(swipedTs, sinceTs - SIMULTANEOUS_MS, ts);
 
 /**
  * Whether an index step between `sinceTs` and `ts` may repeat some other view's deltas, as a
@@ -39,7 +46,7 @@ const isBehind = (source, sinceTs, ts) =>
 export function deltasCoverIndices(app, claimsZero, sinceTs, ts) {
   const source = app.deltaSources[0];
   if (source === undefined) return false;
-  if (claimsZero) return isBehind(source, sinceTs, ts);
+  if (claimsZero) return isBehind(source.ts, sinceTs, ts);
   return source.isVertical && isSameGesture(source.ts, ts);
 }
 
@@ -48,7 +55,7 @@ export function deltasCover(app, className, sinceTs, ts) {
   const sources = app.deltaSources;
   for (let i = 0; i < sources.length; i += 1) {
     const source = sources[i];
-    if (repeats(className, source.className) && isBehind(source, sinceTs, ts)) return true;
+    if (repeats(className, source.className) && isBehind(source.ts, sinceTs, ts)) return true;
   }
   return false;
 }

@@ -43,8 +43,21 @@ export function recallApp(apps, packageName) {
 }
 
 function newApp(name) {
-  return { name, givesNumbers: false, deltaSources: [], advance: null, lastMove: null, views: [] };
+  return {
+    name,
+    givesNumbers: false,
+    deltaSources: [],
+    swipedTs: null,
+    typedTs: null,
+    bareStream: null,
+    advance: null,
+    lastMove: null,
+    views: [],
+  };
 }
+
+/** A saved app, with the fields that it may be too old to have. */
+export const withDefaults = (app) => ({ ...newApp(app.name), ...app });
 
 /** Every view has a `kind` (the piece that owns it), a `className` and an `axis`. */
 export const addView = (app, view) => addToFront(app.views, view, MAX_VIEWS_PER_APP);

@@ -1,27 +1,53 @@
 import { isAutoSlide } from './carousel.js';
-import { clipName, forgetViews, recallApp } from './memory.js';
+import { isEcho } from './duplicates.js';
+import { clipName, forgetViews, recallApp, withDefaults } from './memory.js';
 import { readMove } from './readers/index.js';
 import { changesLayout, describeScreen } from './screen.js';
-import { isEcho } from './duplicates.js';
+import { isTicker } from './ticker.js';
+import { isWithin } from './timing.js';
 
-/** Raise this when the saved shape changes: an older state then costs only its baselines. */
+/**
+ * @typedef {object} MeasuredEvent Movement that counts.
+ * @property {'scroll'} type
+ * @property {number} ts
+ * @property {string} packageName
+ * @property {number} deltaPx Whole and positive, over both axes.
+ * @property {'x' | 'y'} axis The one that moved most.
+ * @property {number} distanceMm
+ * @property {boolean} estimated
+ */
+
+/** Raise this when a saved field changes its meaning: an older state then costs its baselines. */
 const STATE_VERSION = 1;
+
+/** A step this small, this soon after a text change, is the app making room for the text. */
+const ROOM_MS = 500;
+const ROOM_SCREENS = 0.1;
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
 
 function openState(saved) {
-  if (saved?.version === STATE_VERSION) return copy(saved);
-  return { version: STATE_VERSION, display: saved?.display ?? null, apps: [] };
+  const fresh = { version: STATE_VERSION, display: saved?.display ?? null, isDark: false };
+  if (saved?.version !== STATE_VERSION) return { ...fresh, apps: [] };
+  const state = { ...fresh, ...copy(saved) };
+  return { ...state, apps: state.apps.map(withDefaults) };
 }
+
+const makesRoom = (app, ts, x, y, { size }) =>
+  app.typedTs !== null &&
+  isWithin(ROOM_MS, app.typedTs, ts) &&
+  x < ROOM_SCREENS * size.x &&
+  y < ROOM_SCREENS * size.y;
 
 /**
  * Turns scroll records into distance.
  *
  * @param saved What an earlier `save()` returned, or undefined to start afresh.
+ * @param {import('./calibration.js').Calibration[]} calibrations
  */
-export function createMeter(saved) {
+export function createMeter(saved, calibrations = []) {
   const state = openState(saved);
-  let screen = state.display && describeScreen(state.display);
+  let screen = state.display && describeScreen(state.display, calibrations);
   let lastPackage = null;
   let app = null;
 
@@ -29,27 +55,33 @@ export function createMeter(saved) {
     const display = { xdpi, ydpi, densityDpi, width, height };
     if (state.display && changesLayout(state.display, display)) forgetViews(state.apps);
     state.display = display;
-    screen = describeScreen(display);
+    screen = describeScreen(display, calibrations);
   }
 
-  /** Returns the measured event, or null when the record counts nothing. */
+  function turnTo(packageName) {
+    lastPackage = packageName;
+    app = recallApp(state.apps, packageName);
+  }
+
+  /** @returns {MeasuredEvent | null} Null when the record counts nothing. */
   function measure(record) {
     const { ts, packageName } = record;
-    if (packageName !== lastPackage) {
-      lastPackage = packageName;
-      app = recallApp(state.apps, packageName);
-    }
+    if (packageName !== lastPackage) turnTo(packageName);
     const className = clipName(record.className);
+    // Read in the dark too, so that the next real step is taken from where the view has got to.
     const move = readMove(record, className, app, screen);
-    if (move === null) return null;
+    if (move === null || state.isDark) return null;
 
     let { x, y } = move;
     const { jumpPx, mmPerPxX, mmPerPxY } = screen;
     if (x < 0) x = -x;
     if (y < 0) y = -y;
     if (x + y < 0.5 || x * x + y * y > jumpPx * jumpPx) return null;
-    if (isEcho(app, className, ts, move)) return null;
-    if (x > y && isAutoSlide(app, className, ts, move.x)) return null;
+    if (isEcho(app, className, ts, move) || makesRoom(app, ts, x, y, screen)) return null;
+    if (x > y) {
+      const slides = isAutoSlide(app, className, ts, move.x);
+      if (isTicker(app, className, ts, move.x, screen) || slides) return null;
+    }
     return {
       type: 'scroll',
       ts,
@@ -61,5 +93,32 @@ export function createMeter(saved) {
     };
   }
 
-  return { setDisplay, measure, restart: () => forgetViews(state.apps), save: () => copy(state) };
+  /** Takes any record, in order. Returns the event that it stands for, or null if it counts nothing. */
+  function take(record) {
+    switch (record.type) {
+      case 'scroll':
+        return measure(record);
+      case 'text':
+        if (state.isDark) return null;
+        if (record.packageName !== lastPackage) turnTo(record.packageName);
+        app.typedTs = record.ts;
+        break;
+      case 'context':
+        setDisplay(record);
+        break;
+      case 'start':
+        forgetViews(state.apps);
+        state.isDark = !record.screenOn;
+        break;
+      case 'screen':
+        state.isDark = !record.on;
+        break;
+      case 'unlock':
+        state.isDark = false;
+        break;
+    }
+    return record;
+  }
+
+  return { take, setDisplay, measure, save: () => copy(state) };
 }

@@ -1,23 +1,23 @@
-const MM_PER_INCH = 25.4;
+import { calibratedMmPerPx, isPlausibleDpi, MM_PER_INCH } from './calibration.js';
+
 const BASELINE_DPI = 160;
 const JUMP_DIAGONALS = 4;
 
 export const clamp = (value, low, high) => (value < low ? low : value > high ? high : value);
 
 /** Some phones report a made-up physical density. The density bucket is then the better guess. */
-function trustedDpi(dpi, densityDpi) {
-  return dpi >= 0.6 * densityDpi && dpi <= 1.5 * densityDpi ? dpi : densityDpi;
-}
+const trustedDpi = (dpi, densityDpi) => (isPlausibleDpi(dpi, densityDpi) ? dpi : densityDpi);
 
 /** The sizes that measuring needs. The clamps keep an absurd display from overflowing any sum. */
-export function describeScreen(display) {
+export function describeScreen(display, calibrations) {
   const densityDpi = clamp(display.densityDpi, 1, 1e5);
   const width = clamp(display.width, 1, 1e6);
   const height = clamp(display.height, 1, 1e6);
+  const calibrated = calibratedMmPerPx(calibrations, display);
   return {
     size: { x: width, y: height },
-    mmPerPxX: MM_PER_INCH / trustedDpi(display.xdpi, densityDpi),
-    mmPerPxY: MM_PER_INCH / trustedDpi(display.ydpi, densityDpi),
+    mmPerPxX: calibrated ?? MM_PER_INCH / trustedDpi(display.xdpi, densityDpi),
+    mmPerPxY: calibrated ?? MM_PER_INCH / trustedDpi(display.ydpi, densityDpi),
     pxPerDp: densityDpi / BASELINE_DPI,
     jumpPx: JUMP_DIAGONALS * Math.hypot(width, height),
   };

@@ -37,10 +37,10 @@ describe('deltas', () => {
 });
 
 describe('events without numbers', () => {
-  const bare = { className: 'android.widget.SeekBar' };
+  const bare = { className: 'android.view.View' };
 
   test('count half a screen each, as an estimate', () => {
-    const { events } = startPhone().gesture(bare, bare);
+    const { events } = startPhone().gesture(bare, bare).gesture(bare);
     expect(events).toMatchObject([1, 2].map(() => ({ deltaPx: 1000, estimated: true })));
   });
 
@@ -50,7 +50,7 @@ describe('events without numbers', () => {
     ['an index', rows(3)],
   ])('are noise in an app that has given %s, even after a restart', (_, fields) => {
     const phone = startPhone().gesture(fields, bare);
-    phone.meter.restart();
+    phone.after(0, { type: 'start' });
     expect(phone.gesture(bare).px).toBe(0);
     expect(phone.gesture({ ...bare, packageName: 'com.example.other' }).px).toBe(1000);
   });

@@ -12,7 +12,7 @@ describe('positions', () => {
 
   test('a restart drops the baseline', () => {
     const phone = startPhone().gesture(position(3000));
-    phone.meter.restart();
+    phone.after(0, { type: 'start' });
     expect(phone.gesture(position(6000), position(6100)).px).toBe(100);
   });
 

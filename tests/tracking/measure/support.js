@@ -31,8 +31,8 @@ export const rows = (fromIndex, visible = 10, more = {}) => ({
 });
 
 /** A meter with a clock, for telling a story of scrolling one record at a time. */
-export function startPhone(display = DISPLAY) {
-  const meter = createMeter();
+export function startPhone(display = DISPLAY, calibrations = []) {
+  const meter = createMeter(undefined, calibrations);
   meter.setDisplay(display);
   const events = [];
   let ts = Date.UTC(2027, 0, 6, 12);
@@ -43,8 +43,8 @@ export function startPhone(display = DISPLAY) {
     /** Sends one record `ms` after the last. */
     after(ms, fields) {
       ts += ms;
-      const event = meter.measure(scrollRecord({ ts, ...fields }));
-      if (event) events.push(event);
+      const event = meter.take(scrollRecord({ ts, ...fields }));
+      if (event?.type === 'scroll') events.push(event);
       return phone;
     },
     /** Sends records 100 ms apart, after a pause. */

@@ -9,8 +9,6 @@ const MAX_SAMPLES = 40;
 /** Samples this far from the median are dropped, if the rest show the rows to be uniform. */
 const OUTLIER_DP = 25;
 const MAX_OUTLIER_SHARE = 0.3;
-/** A row within about this much of an item's units goes by unnoticed. */
-const UNSEEN_PX = 100;
 /** Short rows count as mixed at this `unevenness`, or at the lower one if samples agree. */
 const PLAINLY_UNEVEN = 4.5;
 const UNEVEN = 2.5;
@@ -47,13 +45,6 @@ function withoutOutliers(samples, pxPerDp) {
   return usual.length >= (1 - MAX_OUTLIER_SHARE) * samples.length ? usual : samples;
 }
 
-/** Rows about as tall as an item's units leave no leap, so the samples lack them. */
-function withUnseenRows(mean, variance) {
-  const excess = mean - ITEM_UNITS;
-  const odds = (UNSEEN_PX / Math.sqrt(variance)) * Math.exp(-(excess * excess) / (2 * variance));
-  return ITEM_UNITS + excess / (1 + odds);
-}
-
 function summarise(heights, pxPerDp) {
   const { samples } = heights;
   const kept = areAllLow(heights.offsets) ? samples : withoutOutliers(samples, pxPerDp);
@@ -67,7 +58,7 @@ function summarise(heights, pxPerDp) {
   const guessShare = variance / (variance + 0.2 * count * anyVariance);
   // Among short rows the taller have more room for a witness step, and are sampled more often.
   heights.shortMean = count > 0 ? mean / (1 + scatter / (mean * mean + 1)) : 0;
-  heights.mean = withUnseenRows(mean + guessShare * (ANY_ROW_DP * pxPerDp - mean), variance);
+  heights.mean = mean + guessShare * (ANY_ROW_DP * pxPerDp - mean);
   heights.variance = variance;
   heights.unread = 0;
   settle(heights);

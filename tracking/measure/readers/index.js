@@ -1,6 +1,6 @@
+import { readBare } from './bare.js';
 import { deltas } from './deltas.js';
 import { flutter } from './flutter.js';
-import { halfScreen } from './halfScreen.js';
 import { indices } from './indices.js';
 import { lazyList } from './lazyList.js';
 import { positions } from './positions.js';
@@ -20,5 +20,5 @@ export function readMove(record, className, app, screen) {
       return reader.read(record, className, app, screen);
     }
   }
-  return halfScreen(app, screen);
+  return readBare(record, className, app, screen);
 }

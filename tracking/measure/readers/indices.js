@@ -1,9 +1,10 @@
-// ListView, GridView and very old RecyclerViews: only the first and last visible index.
+// ListView, GridView, very old RecyclerViews and some pagers: only the first and last visible index.
+import { deltasCoverIndices, deltasCoverPage, hasGivenDeltas } from '../duplicates.js';
 import { addView, latestView, moveToFront, nearestView } from '../memory.js';
 import { estimated } from '../move.js';
+import { newPager, turnPages } from '../pager.js';
 import { newRowGauge, observeRows, priceItems, screensMoved } from '../rowGauge.js';
 import { isSameGesture } from '../timing.js';
-import { deltasCoverIndices, hasGivenDeltas } from '../duplicates.js';
 import { hasIndex, hasZeroDelta } from './fields.js';
 
 const KIND = 'index';
@@ -26,9 +27,12 @@ function findView({ ts, fromIndex, itemCount }, className, app, axis) {
 }
 
 /** Rows that arrive above the screen shift the indices, though nothing scrolls. */
-const isInsertion = (view, { ts, fromIndex, itemCount }) =>
-  itemCount !== view.range &&
-  (!isSameGesture(view.ts, ts) || fromIndex - view.position === itemCount - view.range);
+const isShifted = (view, { fromIndex, itemCount }) =>
+  itemCount !== view.range && fromIndex - view.position === itemCount - view.range;
+
+const isInsertion = (view, record) =>
+  isShifted(view, record) ||
+  (record.itemCount !== view.range && !isSameGesture(view.ts, record.ts));
 
 /** Holds steps back until enough of them agree, then lets them all count. */
 function onceSteady(view, items) {
@@ -49,7 +53,8 @@ function distrust(view) {
 function newView({ ts, fromIndex, itemCount }, className, axis, lastIndex) {
   const place = { ts, position: fromIndex, lastIndex, range: itemCount };
   const gauge = newRowGauge(fromIndex, lastIndex);
-  return { kind: KIND, className, axis, ...place, steadySteps: 0, heldItems: 0, gauge };
+  const pager = newPager(fromIndex, lastIndex);
+  return { kind: KIND, className, axis, ...place, steadySteps: 0, heldItems: 0, gauge, pager };
 }
 
 /** Both edges of the screen pass rows, so their mean moves in half rows. */
@@ -76,17 +81,20 @@ export function stepByIndex(record, className, app, screen, axis, knownRowPx) {
   }
   moveToFront(app.views, view);
   let items = isInsertion(view, record) ? 0 : itemsMoved(view, fromIndex, lastIndex);
-  const isTwin = deltasCoverIndices(app, hasZeroDelta(record), view.ts, ts);
+  const pages = hasZeroDelta(record) ? turnPages(view, fromIndex, lastIndex) : null;
+  const isRepeat =
+    pages === null
+      ? hasGivenDeltas(app, className) || deltasCoverIndices(app, hasZeroDelta(record), view.ts, ts)
+      : isShifted(view, record) || deltasCoverPage(app, view.ts, ts);
   observeRows(view.gauge, fromIndex, lastIndex, itemCount, ts - view.ts);
   view.ts = ts;
   view.position = fromIndex;
   view.lastIndex = lastIndex;
   view.range = itemCount;
 
-  if (isTwin) {
-    distrust(view);
-    return 0;
-  }
+  if (isRepeat || pages !== null) distrust(view);
+  if (isRepeat) return 0;
+  if (pages !== null) return pages * screen.size[axis];
   if (items !== 0 && hasZeroDelta(record)) items = onceSteady(view, items);
   if (items === 0) return 0;
   return knownRowPx ? items * knownRowPx : priceItems(view.gauge, items, screen, axis);
@@ -96,7 +104,8 @@ export const indices = {
   accepts: hasIndex,
 
   read(record, className, app, screen) {
-    if (hasGivenDeltas(app, className)) return null;
+    const mayBePager = record.toIndex - record.fromIndex <= 1;
+    if (!mayBePager && hasGivenDeltas(app, className)) return null;
     return estimated('y', stepByIndex(record, className, app, screen, 'y'));
   },
 };

@@ -1,9 +1,9 @@
 // Firefox, Compose columns and a browser's inner scrollers: true positions, and no deltas.
+import { deltasCover, noteAdvance } from '../duplicates.js';
 import { addView, latestView, moveToFront, nearestView } from '../memory.js';
 import { measured } from '../move.js';
 import { continuesWithNewRange, isBackAtTop, isZoom } from '../pages.js';
 import { isSameGesture } from '../timing.js';
-import { deltasCover, noteAdvance } from '../duplicates.js';
 import { hasDelta, hasPosition, isPosition } from './fields.js';
 
 const KIND = 'position';
@@ -70,6 +70,14 @@ export function readPositions(record, className, app, screen, scale) {
   if (x === 0 && y === 0) return null;
   noteAdvance(app, className, ts, x, y);
   return measured(x, y);
+}
+
+/** Android leaves out a position of 0, so a view that gives no range then reports nothing at all. */
+export function returnToZero(app, className, ts, screen) {
+  const view = app.views.find((each) => each.kind === KIND && each.className === className);
+  if (view === undefined || view.range !== 0) return null;
+  const step = follow(app, className, view.axis, ts, 0, 0, 0, screen);
+  return view.axis === 'x' ? measured(step, 0) : measured(0, step);
 }
 
 export const positions = {
