@@ -1,16 +1,32 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { dayAt, minutesOf } from '../utils/dates.js';
+import { addTo } from '../utils/totals.js';
+
+const NOON = millisecondsInDay / 2;
 
 /** Places wall times in the late-night window, whose start is inside it and whose end is not. */
 export function lateNightWindow({ lateStart, lateEnd }) {
   const start = minutesOf(lateStart) * millisecondsInMinute;
   const end = minutesOf(lateEnd) * millisecondsInMinute;
   const length = (end - start + millisecondsInDay) % millisecondsInDay;
+  const fromNoon = (start + NOON) % millisecondsInDay;
   const sinceStart = (wall) => (wall - start + 2 * millisecondsInDay) % millisecondsInDay;
+  /** The day of the latest night begun. A night is named for the noon before it starts. */
+  const nightAt = (wall) => dayAt(wall - sinceStart(wall) - NOON);
 
   return {
     contains: (wall) => sinceStart(wall) < length,
-    /** The day of the latest night begun. A night is named for the noon before it starts. */
-    nightAt: (wall) => dayAt(wall - sinceStart(wall) - millisecondsInDay / 2),
+    nightAt,
+    /** Adds to `sums`, by night, how much of the `ms` from `wall` on is late. It takes up to a day. */
+    addOverlap(sums, wall, ms) {
+      const from = sinceStart(wall);
+      const rest = Math.min(ms, length - from);
+      const next = Math.min(from + ms - millisecondsInDay, length);
+      if (rest > 0) addTo(sums, nightAt(wall), rest);
+      if (next > 0) addTo(sums, nightAt(wall) + 1, next);
+    },
+    length,
+    /** The dates that a night falls on, counted from the one that it is named for. */
+    dayOffsets: [...new Set([fromNoon, fromNoon + length - 1].map((ms) => dayAt(ms + NOON)))],
   };
 }

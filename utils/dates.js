@@ -7,6 +7,12 @@ import { format } from 'date-fns/format';
  * phone's clock showed. A "day" counts wall days since 1970, and a "date" is 'YYYY-MM-DD'.
  */
 
+/** A phone that has lost the time starts from a date long past. Anything earlier than this is one. */
+export const FIRST_BELIEVABLE_DATE = '2025-01-01';
+const FIRST_BELIEVABLE_TS = Date.parse(FIRST_BELIEVABLE_DATE);
+
+export const isClockSet = (ts) => ts >= FIRST_BELIEVABLE_TS;
+
 export const wallTime = (ts, utcOffsetMinutes) => ts + utcOffsetMinutes * millisecondsInMinute;
 
 export const wallTimeOn = (clock, ts = clock.now()) => wallTime(ts, clock.utcOffsetMinutes(ts));
@@ -17,9 +23,12 @@ export const dateOfDay = (day) => new Date(day * millisecondsInDay).toISOString(
 
 const dayOfDate = (date) => dayAt(Date.parse(date));
 
+export const isDate = (text) =>
+  /^2\d{3}-\d\d-\d\d$/.test(text) && Date.parse(text) > 0 && dateOfDay(dayOfDate(text)) === text;
+
 export const dateAt = (wall) => dateOfDay(dayAt(wall));
 
-export const timeOfDayAt = (wall) => format(new UTCDate(wall), 'HH:mm');
+export const timeOfDayAt = (wall) => new Date(wall).toISOString().slice(11, 16);
 
 export const shiftDate = (date, days) => dateOfDay(dayOfDate(date) + days);
 
@@ -39,6 +48,10 @@ export function minutesOf(time) {
 
 /** The last day on which the clock has reached `time` ('HH:mm'), as of `wall`. */
 export const lastDayReaching = (time, wall) => dayAt(wall - minutesOf(time) * millisecondsInMinute);
+
+/** The first date of the month that is `months` on from the one holding `date`. */
+export const monthStart = (date, months = 0) =>
+  dateAt(Date.UTC(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1 + months));
 
 /** The next instant at which `clock` reaches `time`. A time that the clocks skip comes an hour on. */
 export function nextInstantAt(time, clock, now) {

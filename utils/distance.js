@@ -22,10 +22,20 @@ export function distanceScale(mm, units) {
   return (units === 'imperial' ? IMPERIAL : METRIC)[size];
 }
 
-/** A distance as `{ value: '1.23', unit: 'km' }`. */
+/** The distance that a metric odometer shows for `mm`. */
+export function roundedMm(mm) {
+  const scale = distanceScale(mm, 'metric');
+  return Math.round(roundTo(mm, scale) * scale.mm);
+}
+
+/** A distance as `{ value: '1.23', unit: 'km' }`. One too small to show is '<1', and never '0'. */
 export function distanceQuantity(mm, units) {
   const scale = distanceScale(mm, units);
-  return { value: roundTo(mm, scale).toFixed(scale.decimals), unit: scale.unit };
+  const rounded = roundTo(mm, scale);
+  return {
+    value: mm > 0 && rounded === 0 ? '<1' : rounded.toFixed(scale.decimals),
+    unit: scale.unit,
+  };
 }
 
 export function formatDistance(mm, units) {

@@ -21,7 +21,7 @@ const happening = weighted(
   [12, fc.record({ type: fc.constant('scroll'), packageName: app, deltaY: between(-3000, 3000) })],
   [4, fc.record({ type: fc.constant('text'), packageName: app })],
   [4, fc.record({ type: fc.constant('screen'), on: fc.boolean() })],
-  [1, fc.record({ type: fc.constant('unlock') })],
+  [3, fc.record({ type: fc.constant('unlock') })],
   [1, fc.record({ type: fc.constant('start'), screenOn: fc.boolean() })],
   [1, fc.record({ type: fc.constant('travel'), offset: fc.constantFrom(...OFFSETS) })],
   [1, fc.record({ type: fc.constant('sleep'), hours: between(2, 9) })],

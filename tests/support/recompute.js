@@ -9,6 +9,23 @@ const dayBefore = (date) => new Date(Date.parse(date) - DAY).toISOString().slice
 const mmOf = (record) => Math.abs(record.deltaY) / 10;
 const sum = (numbers) => numbers.reduce((total, each) => total + each, 0);
 
+/** The history with each record that counts nothing made 'still'. */
+export function sifted(history) {
+  const kept = [];
+  for (const record of history) {
+    const light = kept.findLast(({ type }) => ['screen', 'unlock', 'start'].includes(type));
+    const isDark = light?.on === false || light?.screenOn === false;
+    const typed = kept.findLast(
+      (each) => each.type === 'text' && each.packageName === record.packageName,
+    );
+    const sinceTyped = record.ts - typed?.ts;
+    const makesRoom = sinceTyped >= 0 && sinceTyped <= 500 && mmOf(record) < 20;
+    const isStill = record.packageName && (isDark || record.deltaY === 0 || makesRoom);
+    kept.push(isStill ? { type: 'still', ts: record.ts, offset: record.offset } : record);
+  }
+  return kept;
+}
+
 function spans(records, type, gapMs) {
   const found = [];
   let open = null;
@@ -25,17 +42,17 @@ function spans(records, type, gapMs) {
   return found;
 }
 
-/** Each stretch of a span between two of its events, as [date, ms]. */
+/** Each stretch of a span between two of its events, as [date, ms, the moment it began]. */
 const slices = (span) =>
   span.slice(1).flatMap((record, index) => {
     const previous = span[index];
     const ms = record.ts - previous.ts;
-    if (dateOf(record) === dateOf(previous)) return [[dateOf(record), ms]];
+    if (dateOf(record) === dateOf(previous)) return [[dateOf(record), ms, previous]];
     const midnight = Date.parse(dateOf(previous)) + DAY - previous.offset * MINUTE;
     const before = Math.min(ms, midnight - previous.ts);
     return [
-      [dateOf(previous), before],
-      [dateOf(record), ms - before],
+      [dateOf(previous), before, previous],
+      [dateOf(record), ms - before, { ...record, ts: previous.ts + before }],
     ];
   });
 
@@ -48,53 +65,82 @@ function nightOf(record, { lateStart, lateEnd }) {
   return lateStart >= '12:00' ? startedOn : dayBefore(startedOn);
 }
 
+/**
+ * Judges one use by the records since the use before it: the record that woke the user, 'unknown'
+ * if an outage is all that is in the way, or null.
+ */
+function judgeUse(records, from, index) {
+  const since = records.slice(from, index + 1);
+  const use = records[index];
+  const goesDark = (record) => record.on === false || record.screenOn === false;
+  const isStart = (record) => record.type === 'start';
+  const before = (record) => records[records.indexOf(record) - 1];
+  const wasOff = (start) => {
+    const earlier = records.slice(0, records.indexOf(start));
+    const last = earlier.findLast(({ type }) => ['screen', 'unlock', 'start'].includes(type));
+    return last !== undefined && goesDark(last);
+  };
+  const isBrief = (start) =>
+    !start.screenOn && wasOff(start) && start.ts - before(start).ts < 15 * MINUTE;
+
+  const lit = since
+    .slice(since.findLastIndex((record) => goesDark(record) || isStart(record)) + 1)
+    .find((record) => record.on || record.type === 'unlock');
+  const at = lit && use.ts - lit.ts <= 5 * MINUTE ? lit : use;
+  const afresh = since.findLastIndex((record) => isStart(record) && !isBrief(record));
+  const darkSince = since.slice(Math.max(afresh, 0)).find(goesDark)?.ts;
+  const first = since.find((record) => goesDark(record) || (isStart(record) && before(record)));
+  const unusedSince =
+    first && isStart(first) ? Math.min(first.ts, before(first)?.ts ?? first.ts) : first?.ts;
+
+  if (timeOf(at) < '04:00' || timeOf(at) >= '13:00' || !(at.ts - unusedSince >= 3 * HOUR))
+    return null;
+  return { ...at, index, isKnown: at.ts - darkSince >= 3 * HOUR };
+}
+
 /** The records that woke the user, each with the index at which that became known. */
 function wakes(records) {
   const found = [];
-  let [darkSince, lit] = [null, null];
+  let from = 0;
   records.forEach((record, index) => {
-    if (record.type === 'start') [darkSince, lit] = [record.screenOn ? null : record.ts, null];
-    else if (record.on === false) [darkSince, lit] = [darkSince ?? record.ts, null];
-    else if (record.on || record.type === 'unlock') lit ??= record;
-    if (!lit || !['unlock', 'scroll', 'text'].includes(record.type)) return;
-
-    const slept = darkSince !== null && lit.ts - darkSince >= 3 * HOUR;
-    const first = !found.some((wake) => dateOf(wake) === dateOf(lit));
-    if (slept && first && timeOf(lit) >= '04:00' && timeOf(lit) < '13:00') {
-      found.push({ ...lit, index });
-    }
-    [darkSince, lit] = [null, null];
+    if (!['unlock', 'scroll', 'text'].includes(record.type)) return;
+    const wake = judgeUse(records, from, index);
+    if (wake && !found.some((other) => dateOf(other) === dateOf(wake))) found.push(wake);
+    from = index + 1;
   });
-  return found;
+  return found.filter((wake) => wake.isKnown);
 }
 
 /** `{ 'DATE FIELD': amount, 'DATE PACKAGE': mm }`, with times in milliseconds. */
 export function recompute(history, settings) {
-  const records = history.filter((record) => record.deltaY !== 0);
+  const records = sifted(history);
   const totals = {};
   const add = (date, field, amount) =>
-    (totals[`${date} ${field}`] = (totals[`${date} ${field}`] ?? 0) + amount);
+    date && (totals[`${date} ${field}`] = (totals[`${date} ${field}`] ?? 0) + amount);
 
   for (const session of spans(records, 'scroll', 10_000)) {
     const duration = session.at(-1).ts - session[0].ts;
     const mm = sum(session.map(mmOf));
-    for (const [date, ms] of duration ? slices(session) : [[dateOf(session[0]), 0]]) {
+    const isSpread = duration > 0 && new Set(session.map(dateOf)).size > 1;
+    for (const [date, ms, began] of duration ? slices(session) : [[dateOf(session[0]), 0]]) {
       const share = duration ? (mm * ms) / duration : mm;
       add(date, 'scrollMs', ms);
       add(date, 'totalMm', share);
       add(date, session[0].packageName, share);
+      for (let each = 0; isSpread && each < ms; each++) {
+        add(nightOf({ ...began, ts: began.ts + each }, settings), 'lateNightMm', mm / duration);
+      }
     }
+    if (isSpread) continue;
+    for (const record of session) add(nightOf(record, settings), 'lateNightMm', mmOf(record));
   }
   for (const [date, ms] of spans(records, 'text', 3000).flatMap(slices)) add(date, 'typingMs', ms);
 
   const woken = wakes(records);
   for (const wake of woken) add(dateOf(wake), 'wakeTs', wake.ts);
   records.forEach((record, index) => {
-    if (record.type !== 'scroll') return;
-    const night = nightOf(record, settings);
-    if (night) add(night, 'lateNightMm', mmOf(record));
     const wake = woken.findLast((each) => each.index <= index);
-    if (record.ts >= wake?.ts && record.ts < wake.ts + HOUR) {
+    if (record.type === 'scroll' && record.ts >= wake?.ts && record.ts < wake.ts + HOUR) {
       add(dateOf(wake), 'firstHourMm', mmOf(record));
     }
   });

@@ -1,99 +1,145 @@
-import { wallTime } from '../../utils/dates.js';
+import { dayAt, isClockSet, wallTime } from '../../utils/dates.js';
 import { lateNightWindow } from '../nights.js';
+import { comesBack, hasHeld, LEAP_MS, refiled, shiftedStart } from './leaps.js';
 import { createLedger } from './ledger.js';
-import { BURST_GAP_MS, followSpans, SESSION_GAP_MS, splitByTime } from './spans.js';
+import { followOutages } from './outages.js';
+import { followSessions } from './sessions.js';
+import { extendSitting } from './sitting.js';
+import { BURST_GAP_MS, followSpans } from './spans.js';
 import { followWake } from './wake.js';
 
-/** A stretch is nearly unbroken scrolling in any apps: long enough a pause to watch one clip. */
-export const STRETCH_GAP_MS = 90_000;
+const copy = (value) => JSON.parse(JSON.stringify(value));
 
 /**
  * Turns one batch of measured events into rows and additions to the totals. `saved` is the `state`
  * that the last batch finished with, so the totals do not depend on where batches begin and end.
  */
 export function createRollup(saved = {}, settings) {
-  let { utcOffsetMinutes = 0, lastTs = 0, stretch = null } = saved;
+  let { utcOffsetMinutes = 0, lastTs = null, sitting = null, leap = null } = saved;
   const lateNight = lateNightWindow(settings);
   const ledger = createLedger();
   const scrollEvents = [];
   const screenEvents = [];
+  /** The ledger as it stood when this batch met the leap. */
+  let beforeLeap = [];
 
-  const sessions = followSpans(saved.sessions, SESSION_GAP_MS, (session, sign) => {
-    for (const part of splitByTime(session)) {
-      const app = ledger.forApp(part.day, session.packageName);
-      app.distanceUm += sign * part.distanceUm;
-      app.estimatedUm += sign * part.estimatedUm;
-      app.scrollMs += sign * part.ms;
-    }
-  });
-  const bursts = followSpans(saved.bursts, BURST_GAP_MS, (burst, sign) => {
-    for (const part of burst.parts) ledger.forDay(part.day).typingMs += sign * part.ms;
-  });
-  const wake = followWake(saved.wake, (day, found) => {
-    ledger.forDay(day).wake = found;
+  let outages = followOutages(saved.outages, ledger, lateNight);
+  let wake = followWake(saved.wake, ledger);
+  const sessions = followSessions(saved.sessions, ledger, lateNight);
+  const bursts = followSpans(saved.bursts, {
+    gapMs: BURST_GAP_MS,
+    post(burst, sign) {
+      for (const part of burst.parts) ledger.forDay(part.day).typingMs += sign * part.ms;
+    },
   });
 
   function interrupt() {
     sessions.close();
     bursts.close();
-    stretch = null;
+    sitting = null;
   }
 
-  function addScroll({ ts, packageName, deltaPx, distanceMm, estimated }, wall) {
-    const distanceUm = Math.round(distanceMm * 1000);
-    scrollEvents.push({ ts, packageName, deltaPx, distanceUm });
-    wake.markUsed();
-    bursts.closeUnlessIn(packageName);
-
-    const session = sessions.add(packageName, ts, wall);
-    session.distanceUm += distanceUm;
-    if (estimated) session.estimatedUm += distanceUm;
-
-    if (lateNight.contains(wall)) {
-      ledger.forApp(lateNight.nightAt(wall), packageName).lateNightUm += distanceUm;
-    }
-    const wakeDay = wake.firstHourDay(ts);
-    if (wakeDay !== null) ledger.forApp(wakeDay, packageName).firstHourUm += distanceUm;
-
-    if (stretch === null || ts - stretch.end > STRETCH_GAP_MS) {
-      stretch = { start: ts, end: ts, distanceUm: 0 };
-    }
-    stretch.end = ts;
-    stretch.distanceUm += distanceUm;
+  function entriesSinceLeap() {
+    const since = createLedger();
+    since.post([...leap.entries, ...ledger.entries()]);
+    since.post(beforeLeap, -1);
+    return since.entries().filter(({ amounts }) => Object.values(amounts).some(Boolean));
   }
 
-  function add(event) {
-    const { ts } = event;
-    if (ts < lastTs) interrupt();
-    lastTs = ts;
-    const wall = wallTime(ts, utcOffsetMinutes);
+  function beginLeap(ts) {
+    interrupt();
+    const before = copy({ outages: outages.state, wake: wake.state });
+    leap = { toTs: ts, isUnset: !isClockSet(ts), before, start: null, entries: [] };
+    beforeLeap = ledger.entries();
+  }
 
-    switch (event.type) {
+  function takeBackLeap(ts) {
+    interrupt();
+    const entries = entriesSinceLeap();
+    const taken = leap;
+    leap = null;
+    outages = followOutages(taken.before.outages, ledger, lateNight);
+    wake = followWake(taken.before.wake, ledger);
+    ledger.takeBack(entries);
+    ledger.post(refiled(entries, dayAt(outages.state.lastWall ?? wallTime(ts, utcOffsetMinutes))));
+    if (taken.start === null) return;
+    const start = shiftedStart(taken, ts - lastTs);
+    followTime(start, wallTime(start.ts, utcOffsetMinutes));
+  }
+
+  function followClock(ts, isSet) {
+    if (!isSet) {
+      if (leap?.isUnset !== true) beginLeap(ts);
+      return;
+    }
+    if (leap !== null && comesBack(leap, lastTs, ts)) takeBackLeap(ts);
+    else if (leap !== null && hasHeld(leap, ts)) leap = null;
+    const since = outages.state.lastTs;
+    if (since !== null && Math.abs(ts - since) > LEAP_MS) beginLeap(ts);
+  }
+
+  /** Outages and the wake need a time that can be believed. */
+  function followTime(event, wall) {
+    const { type, ts } = event;
+    if (type === 'start') wake.restart(event, wall, outages.endOutage(event, wall));
+    outages.pass(ts, wall);
+    switch (type) {
       case 'scroll':
-        addScroll(event, wall);
-        break;
       case 'text':
-        wake.markUsed();
-        sessions.closeUnlessIn(event.packageName);
-        bursts.add(event.packageName, ts, wall);
+        outages.noteUse(ts);
+        wake.markUsed(ts, wall);
         break;
       case 'screen':
-        screenEvents.push(event);
-        if (event.on) wake.lightUp(ts, wall);
+        if (event.on) wake.lightUp(ts, wall, event.locked);
         else wake.goDark(ts);
         break;
       case 'unlock':
         // A fingerprint unlock can be announced before the screen is.
-        wake.lightUp(ts, wall);
-        wake.markUsed();
+        wake.lightUp(ts, wall, true);
+        wake.markUsed(ts, wall);
         break;
-      case 'start':
-        interrupt();
-        wake.restart(ts, event.screenOn);
+      case 'stop':
+        outages.stop(event);
+        if (event.reason === 'shutdown') wake.goDark(ts);
         break;
-      case 'context':
-        utcOffsetMinutes = event.utcOffsetMinutes;
-        break;
+    }
+    wake.stayUntil(ts);
+  }
+
+  function addScroll(event, wall, isSet) {
+    const { ts, packageName, deltaPx } = event;
+    const distanceUm = Math.round(event.distanceMm * 1000);
+    scrollEvents.push({ ts, packageName, deltaPx, distanceUm });
+    bursts.closeUnlessIn(packageName);
+    sessions.add(event, distanceUm, wall, isSet && lateNight.contains(wall));
+    const wakeDay = wake.firstHourDay(ts);
+    if (wakeDay !== null) ledger.forApp(wakeDay, packageName).firstHourUm += distanceUm;
+    sitting = extendSitting(sitting, event, distanceUm);
+  }
+
+  function add(event) {
+    const { type, ts } = event;
+    if (type === 'context') {
+      utcOffsetMinutes = event.utcOffsetMinutes;
+      return;
+    }
+    const isSet = isClockSet(ts);
+    if (ts < lastTs || type === 'start' || type === 'stop') interrupt();
+    followClock(ts, isSet);
+    lastTs = ts;
+    if (type === 'start' && leap !== null) leap.start ??= event;
+
+    // Until the clock is set, time stands still on the last believable date.
+    const wall = (isSet ? null : outages.state.lastWall) ?? wallTime(ts, utcOffsetMinutes);
+    if (isSet) followTime(event, wall);
+
+    if (type === 'scroll') {
+      addScroll(event, wall, isSet);
+    } else if (type === 'text') {
+      sessions.closeUnlessIn(event.packageName);
+      bursts.add(event.packageName, ts, wall);
+    } else if (type === 'screen') {
+      screenEvents.push(event);
     }
   }
 
@@ -111,9 +157,11 @@ export function createRollup(saved = {}, settings) {
       state: {
         utcOffsetMinutes,
         lastTs,
-        stretch,
+        sitting,
+        leap: leap && { ...leap, entries: entriesSinceLeap() },
         sessions: scrolled.state,
         bursts: typed.state,
+        outages: outages.state,
         wake: wake.state,
       },
     };

@@ -1,26 +1,18 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { dayAt } from '../../utils/dates.js';
 
-/*
- * A span is a scroll session or a typing burst: one app's events, from the first to the last.
- * Its `parts` say how many of its milliseconds fell on each local day.
- */
-
 export const SESSION_GAP_MS = 10_000;
 export const BURST_GAP_MS = 3000;
 
-function openSpan(id, packageName, ts, wall) {
-  return {
-    id,
-    packageName,
-    start: ts,
-    end: ts,
-    endWall: wall,
-    distanceUm: 0,
-    estimatedUm: 0,
-    parts: [{ day: dayAt(wall), ms: 0 }],
-  };
-}
+/**
+ * @typedef {object} Span A scroll session or typing burst: one app's events, from first to last.
+ * @property {number} id
+ * @property {string} packageName
+ * @property {number} start
+ * @property {number} end
+ * @property {number} endWall
+ * @property {{ day: number, ms: number }[]} parts How much of its time fell on each local day.
+ */
 
 function extendSpan(span, ts, wall) {
   const part = span.parts[span.parts.length - 1];
@@ -38,58 +30,49 @@ function extendSpan(span, ts, wall) {
   span.endWall = wall;
 }
 
-/** Shares a span's distance between its days in proportion to time, losing nothing to rounding. */
-export function splitByTime(span) {
-  let { distanceUm, estimatedUm } = span;
-  let msLeft = span.end - span.start;
-  return span.parts.map(({ day, ms }) => {
-    const share = ms < msLeft ? ms / msLeft : 1;
-    const part = {
-      day,
-      ms,
-      distanceUm: Math.round(distanceUm * share),
-      estimatedUm: Math.round(estimatedUm * share),
-    };
-    distanceUm -= part.distanceUm;
-    estimatedUm -= part.estimatedUm;
-    msLeft -= ms;
-    return part;
-  });
-}
-
 /**
- * Follows one kind of span through a batch. `post(span, sign)` enters a span in the ledger. A span
- * left open by the last batch was posted as it stood then, so it is taken back and posted anew.
+ * Follows one kind of span through a batch. `post(span, sign)` enters a span in the ledger as it
+ * closes. One left open by the last batch was posted as it stood then, so it is taken back first.
+ * `extras()` gives the fields that this kind adds, which a span saved by an older version may lack.
  */
-export function followSpans(saved = { nextId: 1, open: null }, gapMs, post) {
-  let { nextId, open } = saved;
-  const closed = [];
+export function followSpans(saved, { gapMs, post, extras = () => ({}) }) {
+  let nextId = saved?.nextId ?? 1;
+  let open = saved?.open ? { ...extras(), ...saved.open } : null;
+  const spans = [];
   if (open) post(open, -1);
 
   function close() {
-    if (open) closed.push(open);
+    if (open === null) return;
+    spans.push(open);
+    post(open, 1);
     open = null;
   }
+
+  /** The span that this event would go on with, or null. */
+  const continuedBy = (packageName, ts) =>
+    open !== null && open.packageName === packageName && ts - open.end <= gapMs ? open : null;
 
   return {
     close,
     closeUnlessIn(packageName) {
       if (open !== null && open.packageName !== packageName) close();
     },
+    continuedBy,
     /** The span that this event belongs to. */
     add(packageName, ts, wall) {
-      if (open !== null && open.packageName === packageName && ts - open.end <= gapMs) {
+      if (continuedBy(packageName, ts) !== null) {
         extendSpan(open, ts, wall);
       } else {
         close();
-        open = openSpan(nextId++, packageName, ts, wall);
+        const parts = [{ day: dayAt(wall), ms: 0 }];
+        open = { id: nextId++, packageName, start: ts, end: ts, endWall: wall, parts, ...extras() };
       }
       return open;
     },
     finish() {
-      const spans = open ? [...closed, open] : closed;
-      for (const span of spans) post(span, 1);
-      return { spans, state: { nextId, open } };
+      const state = { nextId, open };
+      close();
+      return { spans, state };
     },
   };
 }

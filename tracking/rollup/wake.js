@@ -1,56 +1,99 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { dayAt, timeOfDayAt } from '../../utils/dates.js';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { dayAt, minutesOf, timeOfDayAt } from '../../utils/dates.js';
 
-const SLEEP_MS = 3 * millisecondsInHour;
-const EARLIEST_MS = 4 * millisecondsInHour;
-const LATEST_MS = 13 * millisecondsInHour;
+export const SLEEP_HOURS = 3;
+export const EARLIEST_WAKE = '04:00';
+export const LATEST_WAKE = '13:00';
+export const FIRST_HOUR_MS = millisecondsInHour;
+
+const SLEEP_MS = SLEEP_HOURS * millisecondsInHour;
+const [EARLIEST_MS, LATEST_MS] = [EARLIEST_WAKE, LATEST_WAKE].map(
+  (time) => minutesOf(time) * millisecondsInMinute,
+);
+/** A screen lit for this long with no lock screen is being used. */
+const WATCHING_MS = 2 * millisecondsInMinute;
+/** A lock screen lit for longer than this before it was used was not lit by the user. */
+const LOCK_SCREEN_MS = 5 * millisecondsInMinute;
+const BRIEF_OUTAGE_MS = 15 * millisecondsInMinute;
 /** A clock set back can bring a date round again, and each date has one wake. */
 const DAYS_REMEMBERED = 31;
 
 /**
- * Finds each day's wake: the first screen-on between 04:00 and 13:00 that follows three hours of
- * darkness and is then used. `onWake(day, { ts, time })` is told of it.
+ * Finds each day's wake: the first screen-on in the morning that follows hours of darkness and is
+ * then used. `darkSince` is how far back darkness is certain, and `unusedSince` how far back it
+ * would go had every outage been dark. `days` are those whose wake is settled, even as unknown.
  */
-export function followWake(saved, onWake) {
-  const state = saved ?? { darkSince: null, lit: null, latest: null, days: [] };
+export function followWake(saved, ledger) {
+  const state = { darkSince: null, lit: null, latest: null, days: [], ...saved };
+  state.unusedSince ??= state.darkSince;
+  state.isOff ??= state.darkSince !== null && state.lit === null;
 
-  function lightUp(ts, wall) {
-    state.lit ??= { ts, wall };
-  }
-
-  function markUsed() {
-    if (state.lit === null) return;
-    const { ts, wall } = state.lit;
+  function judge({ ts, wall }, isLighting) {
     const day = dayAt(wall);
     const timeOfDay = wall - day * millisecondsInDay;
+    if (timeOfDay < EARLIEST_MS || timeOfDay >= LATEST_MS || state.days.includes(day)) return;
+    if (ts - state.unusedSince < SLEEP_MS) return;
     const slept = state.darkSince !== null && ts - state.darkSince >= SLEEP_MS;
-    if (slept && timeOfDay >= EARLIEST_MS && timeOfDay < LATEST_MS && !state.days.includes(day)) {
-      state.latest = { ts, day };
-      state.days = [...state.days, day].slice(-DAYS_REMEMBERED);
-      onWake(day, { ts, time: timeOfDayAt(wall) });
+    if (slept && !isLighting) return;
+    state.days = [...state.days, day].slice(-DAYS_REMEMBERED);
+    if (!slept) return;
+    state.latest = { ts, day };
+    ledger.setWake(day, { ts, time: timeOfDayAt(wall) });
+  }
+
+  function markUsed(ts, wall) {
+    const { lit } = state;
+    if (state.unusedSince !== null) {
+      const isStale = lit === null || (lit.locked !== false && ts - lit.ts > LOCK_SCREEN_MS);
+      judge(isStale ? { ts, wall } : lit, lit !== null);
     }
+    state.lit = state.darkSince = state.unusedSince = null;
+  }
+
+  /** The screen stayed as it was until `ts`. */
+  function stayUntil(ts) {
+    const { lit } = state;
+    if (lit?.locked === false && ts - lit.ts >= WATCHING_MS) markUsed(lit.ts, lit.wall);
+  }
+
+  function lightUp(ts, wall, locked) {
+    state.isOff = false;
+    state.lit ??= { ts, wall, locked };
+  }
+
+  /** A screen that lit and was not used leaves the darkness unbroken. */
+  function goDark(ts) {
+    stayUntil(ts);
+    state.isOff = true;
     state.lit = null;
-    state.darkSince = null;
+    state.darkSince ??= ts;
+    state.unusedSince ??= ts;
   }
 
   return {
     state,
     lightUp,
     markUsed,
-    /** A screen that lit and was not used leaves the darkness unbroken. */
-    goDark(ts) {
+    stayUntil,
+    goDark,
+    /** @param {import('./outages.js').Outage | null} outage */
+    restart({ ts, screenOn }, wall, outage) {
+      if (outage !== null) stayUntil(outage.from);
+      const wasDark =
+        outage !== null &&
+        outage.to - outage.from < BRIEF_OUTAGE_MS &&
+        (outage.afterShutdown || (state.isOff && !screenOn));
       state.lit = null;
-      state.darkSince ??= ts;
-    },
-    /** An outage is no evidence of sleep. */
-    restart(ts, screenOn) {
-      state.lit = null;
-      state.darkSince = screenOn ? null : ts;
+      state.isOff = false;
+      if (!wasDark) state.darkSince = null;
+      if (outage !== null) state.unusedSince ??= outage.from;
+      if (!screenOn) goDark(ts);
+      else if (wasDark) lightUp(ts, wall, true);
     },
     /** The day whose first hour holds `ts`, or null. */
     firstHourDay(ts) {
       const { latest } = state;
-      return latest !== null && ts >= latest.ts && ts - latest.ts < millisecondsInHour
+      return latest !== null && ts >= latest.ts && ts - latest.ts < FIRST_HOUR_MS
         ? latest.day
         : null;
     },

@@ -1,0 +1,77 @@
+import { off, on, scroll, shutdown, start, stop, tell, time, unlock } from '../support/stories.js';
+
+const BEDTIME = [unlock('05 22:55'), off('05 23:00')];
+const NO_LOCK = { locked: false };
+const dark = (exit) => ({ screenOn: false, exitTs: time(exit) });
+const LUNCH = [off('06 08:00'), on('06 12:15'), unlock('06 12:15:02')];
+
+test.each([
+  [
+    'a missed alarm',
+    '07:20',
+    [on('06 06:30'), off('06 06:40'), on('06 07:20'), unlock('06 07:20:03')],
+  ],
+  ['an alarm left ringing', '06:50', [on('06 06:30'), unlock('06 06:50')]],
+  ['an unlock five minutes on', '06:30', [on('06 06:30'), unlock('06 06:35')]],
+  [
+    'a screen saver, which is off',
+    '07:00',
+    [on('05 23:00:01'), off('05 23:00:02'), on('06 07:00'), scroll('06 07:01')],
+  ],
+  [
+    'a swipe on an always-on lock screen',
+    '07:00',
+    [on('05 23:01'), scroll('06 07:00'), unlock('06 07:00:01')],
+  ],
+  [
+    'a glance with no lock screen',
+    '07:00',
+    [on('06 05:00', NO_LOCK), off('06 05:01:59'), on('06 07:00', NO_LOCK), off('06 07:02')],
+  ],
+  ['a long video with no lock screen', '07:00', [on('06 07:00', NO_LOCK), scroll('06 07:30')]],
+  [
+    'a restart in the night',
+    '07:00',
+    [
+      shutdown('06 05:00'),
+      start('06 05:02', { bootTs: time('06 05:01') }),
+      off('06 05:03'),
+      on('06 07:00'),
+      unlock('06 07:00:01'),
+    ],
+  ],
+  ['an outage of 14 minutes', '07:00', [start('06 05:14', dark('06 05:00')), unlock('06 07:00')]],
+  [
+    'an outage of 15 minutes',
+    null,
+    [start('06 05:15', dark('06 05:00')), unlock('06 07:00'), ...LUNCH],
+  ],
+  [
+    'a long outage that ends three hours before',
+    '07:00',
+    [start('06 04:00', dark('06 01:00')), unlock('06 07:00')],
+  ],
+  [
+    'an outage that ends with the screen on',
+    null,
+    [start('06 07:00', { exitTs: time('06 06:59') }), scroll('06 07:01'), ...LUNCH],
+  ],
+  [
+    'the switch off all night',
+    null,
+    [stop('05 23:30'), start('06 07:00'), scroll('06 07:01'), ...LUNCH],
+  ],
+  [
+    'a start with the clock not set',
+    '07:00',
+    [
+      shutdown('05 23:30'),
+      start('1970-01-01T00:00:40', { bootTs: 0 }),
+      unlock('1970-01-01T00:00:50'),
+      scroll('06 07:00:10'),
+    ],
+  ],
+])('after %s, the wake is %s', async (_, wakeTime, morning) => {
+  const { byDate } = await tell(...BEDTIME, ...morning);
+  expect(byDate('wakeTime')['2027-01-06']).toBe(wakeTime);
+});

@@ -1,0 +1,42 @@
+import { millisecondsInDay, secondsInHour } from 'date-fns/constants';
+import { isClockSet } from '../utils/dates.js';
+import { createLedger } from './rollup/ledger.js';
+import { followOutages } from './rollup/outages.js';
+
+/** @typedef {'full' | 'partial' | 'none'} Coverage How much of a day or night was tracked. */
+
+/** @returns {Coverage} */
+export function coverageOf(watched, untrackedSeconds) {
+  if (watched === 0 || untrackedSeconds * 1000 >= millisecondsInDay) return 'none';
+  return untrackedSeconds >= secondsInHour ? 'partial' : 'full';
+}
+
+/** @returns {Coverage} That of a period which takes in these. */
+export const jointCoverage = (coverages) =>
+  coverages.every((coverage) => coverage === coverages[0]) ? coverages[0] : 'partial';
+
+/**
+ * @param night The day that a night is named for.
+ * @param days Those that it falls on, as far as they have begun.
+ * @returns {Coverage}
+ */
+export function nightCoverage({ lateNightMm, nightUntrackedSeconds }, days, lateNight) {
+  const unwatched = days.filter((day) => day.coverage === 'none').length;
+  const isMissed =
+    nightUntrackedSeconds * 1000 >= lateNight.length ||
+    (unwatched > 0 && unwatched === days.length);
+  if (isMissed && lateNightMm === 0) return 'none';
+  return isMissed || unwatched > 0 || nightUntrackedSeconds >= secondsInHour ? 'partial' : 'full';
+}
+
+/**
+ * What the time since the last record adds to each day, as ledger rows. It is watched if the
+ * service is recording, and otherwise an outage that is still going. None of it is stored.
+ */
+export function sinceLastRecord(rollupState, lateNight, { ts, wall, isRecording, bootTs, exitTs }) {
+  const ledger = createLedger();
+  const outages = followOutages(rollupState?.outages, ledger, lateNight);
+  if (isRecording) outages.pass(ts, wall);
+  else if (isClockSet(ts)) outages.endOutage({ ts, bootTs, exitTs }, wall);
+  return ledger.rows().days;
+}

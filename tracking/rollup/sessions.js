@@ -1,0 +1,77 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { addTo } from '../../utils/totals.js';
+import { SESSION_AMOUNTS, zeroes } from './amounts.js';
+import { followSpans, SESSION_GAP_MS } from './spans.js';
+
+/*
+ * A scroll session is a span with distance. Its late-night distance goes by the time of each event,
+ * in `nightUm`. But one that crosses midnight is spread evenly over its time, so each of its parts
+ * also has `nightMs`: how much of that part fell in each night.
+ */
+
+const extras = () => ({ ...zeroes(SESSION_AMOUNTS), nightUm: {} });
+
+/** Shares a session's amounts between its days in proportion to time, losing nothing to rounding. */
+function splitByTime(session) {
+  const left = { ...session };
+  let msLeft = session.end - session.start;
+  return session.parts.map((part) => {
+    const share = part.ms < msLeft ? part.ms / msLeft : 1;
+    const shared = { ...part };
+    for (const amount of SESSION_AMOUNTS) {
+      shared[amount] = Math.round(left[amount] * share);
+      left[amount] -= shared[amount];
+    }
+    msLeft -= part.ms;
+    return shared;
+  });
+}
+
+function nightShares(session, parts) {
+  if (parts.length === 1 || session.end === session.start) return Object.entries(session.nightUm);
+  return parts.flatMap(({ nightMs = {}, ms, distanceUm }) =>
+    Object.entries(nightMs).map(([night, late]) => [night, Math.round((distanceUm * late) / ms)]),
+  );
+}
+
+export function followSessions(saved, ledger, lateNight) {
+  function post(session, sign) {
+    const parts = splitByTime(session);
+    for (const part of parts) {
+      const app = ledger.forApp(part.day, session.packageName);
+      for (const amount of SESSION_AMOUNTS) app[amount] += sign * part[amount];
+      app.scrollMs += sign * part.ms;
+    }
+    for (const [night, um] of nightShares(session, parts)) {
+      ledger.forApp(Number(night), session.packageName).lateNightUm += sign * um;
+    }
+  }
+
+  const spans = followSpans(saved, { gapMs: SESSION_GAP_MS, post, extras });
+
+  const noteNightTime = (part, fromWall, ms) =>
+    lateNight.addOverlap((part.nightMs ??= {}), fromWall, ms);
+
+  /** `isLate` is false while the time of day is not known, whatever `wall` says. */
+  function add({ ts, packageName, estimated }, distanceUm, wall, isLate) {
+    const before = spans.continuedBy(packageName, ts);
+    const fromWall = before?.endWall;
+    const elapsed = before === null ? 0 : ts - before.end;
+    const firstPart = before?.parts[before.parts.length - 1];
+    const session = spans.add(packageName, ts, wall);
+    session.distanceUm += distanceUm;
+    if (estimated) session.estimatedUm += distanceUm;
+    if (isLate) addTo(session.nightUm, lateNight.nightAt(wall), distanceUm);
+    if (elapsed === 0) return;
+
+    const part = session.parts[session.parts.length - 1];
+    if (part === firstPart) {
+      noteNightTime(part, fromWall, elapsed);
+    } else {
+      noteNightTime(firstPart, fromWall, elapsed - part.ms);
+      noteNightTime(part, Math.max(wall - part.ms, part.day * millisecondsInDay), part.ms);
+    }
+  }
+
+  return { ...spans, add };
+}

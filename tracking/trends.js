@@ -1,0 +1,79 @@
+import { averageOf, totalOf } from '../utils/totals.js';
+
+/* Each function takes finished days, oldest first, and looks only at those fully tracked. */
+
+export const USUAL_DAYS = 28;
+export const WEEK_DAYS = 7;
+const MIN_FOR_USUAL = 5;
+const MIN_FOR_AVERAGE = 2;
+const MIN_FOR_WEEK = 4;
+/** A smaller change than this is no change. */
+const STEADY_SHARE = 0.05;
+
+export const fullyTracked = (days) => days.filter((day) => day.coverage === 'full');
+
+function averageMm(days, leastDays) {
+  const tracked = fullyTracked(days);
+  return tracked.length < leastDays ? null : averageOf(tracked, 'totalMm');
+}
+
+/** Null with too few days, as are the others. */
+export const dailyAverageMm = (days) => averageMm(days, MIN_FOR_AVERAGE);
+
+export function usualDayMm(days) {
+  const sorted = fullyTracked(days.slice(-USUAL_DAYS))
+    .map((day) => day.totalMm)
+    .sort((a, b) => a - b);
+  if (sorted.length < MIN_FOR_USUAL) return null;
+  return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
+}
+
+/** `mm` against `referenceMm`, in words that "the week before" or "usual" can follow. */
+export function changeFrom(referenceMm, mm) {
+  if (Math.abs(mm - referenceMm) <= STEADY_SHARE * referenceMm) return 'about the same as';
+  if (referenceMm === 0) return 'more than';
+  const ratio = mm / referenceMm;
+  if (ratio >= 2) return `${ratio.toFixed(1)} times as far as`;
+  // A day with any scrolling is never 100% less.
+  const percent = Math.min(Math.round(Math.abs(ratio - 1) * 100), mm > 0 ? 99 : 100);
+  return `${percent}% ${ratio > 1 ? 'more' : 'less'} than`;
+}
+
+/** The daily averages of the last week and of the one before. */
+export function weekOnWeek(days) {
+  const lastMm = averageMm(days.slice(-WEEK_DAYS), MIN_FOR_WEEK);
+  const beforeMm = averageMm(days.slice(-2 * WEEK_DAYS, -WEEK_DAYS), MIN_FOR_WEEK);
+  return lastMm === null || beforeMm === null ? null : { lastMm, beforeMm };
+}
+
+/**
+ * @typedef {object} Month
+ * @property {string} date Its first date.
+ * @property {boolean} isBlank It is before tracking began.
+ * @property {number} totalMm
+ * @property {number} trackedDays Those that are finished and were fully tracked.
+ * @property {number} averageMm Over those days.
+ * @property {import('./coverage.js').Coverage} coverage Full if it has an average.
+ */
+
+/** @returns {Month[]} Unlike the others, this takes `today` too, which counts in totals only. */
+export function byMonth(days, today) {
+  const months = new Map();
+  for (const day of days) {
+    const month = day.date.slice(0, 7);
+    if (!months.has(month)) months.set(month, []);
+    months.get(month).push(day);
+  }
+  return [...months].map(([month, own]) => {
+    const tracked = fullyTracked(own).filter((day) => day.date < today);
+    const isUntracked = own.every((day) => day.coverage === 'none');
+    return {
+      date: `${month}-01`,
+      isBlank: own.every((day) => day.isBlank),
+      totalMm: totalOf(own, 'totalMm'),
+      trackedDays: tracked.length,
+      averageMm: averageOf(tracked, 'totalMm'),
+      coverage: tracked.length > 0 ? 'full' : isUntracked ? 'none' : 'partial',
+    };
+  });
+}
