@@ -1,46 +1,42 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { AMOUNTS } from '../tracking/rollup/ledger.js';
+import { APP_AMOUNTS, DAY_AMOUNTS } from '../tracking/rollup/amounts.js';
+import { totalOf } from '../utils/totals.js';
 import { bulkInsert } from './bulkInsert.js';
 
-const RAW_EVENTS_KEPT_MS = 2 * millisecondsInDay;
-
 const adding = (columns) => columns.map((name) => `${name} = ${name} + excluded.${name}`).join();
-const amountsOf = (row) => AMOUNTS.map((name) => row[name]);
+const valuesOf = (row, amounts) => amounts.map((name) => row[name]);
 
 const saveApps = bulkInsert(
   'app',
   ['packageName', 'appLabel'],
-  'appLabel = coalesce(excluded.appLabel, appLabel)',
+  'UPDATE SET appLabel = excluded.appLabel WHERE excluded.appLabel <> coalesce(appLabel, 0)',
 );
 const saveScrollEvents = bulkInsert('scrollEvent', ['ts', 'appId', 'deltaPx', 'distanceUm']);
 const saveScreenEvents = bulkInsert('screenOnEvent', ['ts', 'isOn']);
 const saveSessions = bulkInsert(
   'scrollSession',
   ['id', 'appId', 'startTs', 'endTs', 'distanceUm'],
-  'endTs = excluded.endTs, distanceUm = excluded.distanceUm',
+  'UPDATE SET endTs = excluded.endTs, distanceUm = excluded.distanceUm',
 );
 const saveBursts = bulkInsert(
   'typingBurst',
   ['id', 'appId', 'startTs', 'endTs'],
-  'endTs = excluded.endTs',
+  'UPDATE SET endTs = excluded.endTs',
 );
-const addToAppTotals = bulkInsert('dailyAppTotal', ['date', 'appId', ...AMOUNTS], adding(AMOUNTS));
+const addToAppTotals = bulkInsert(
+  'dailyAppTotal',
+  ['date', 'appId', ...APP_AMOUNTS],
+  `UPDATE SET ${adding(APP_AMOUNTS)}`,
+);
 const addToDays = bulkInsert(
   'dayStat',
-  ['date', 'wakeTs', 'wakeTime', 'typingMs', ...AMOUNTS],
-  `${adding(['typingMs', ...AMOUNTS])},
+  ['date', 'wakeTs', 'wakeTime', ...DAY_AMOUNTS],
+  `UPDATE SET ${adding(DAY_AMOUNTS)},
    wakeTs = coalesce(wakeTs, excluded.wakeTs), wakeTime = coalesce(wakeTime, excluded.wakeTime)`,
 );
-const addToLifetime = bulkInsert(
-  'lifetime',
-  ['id', 'distanceUm', 'firstTrackedDate'],
-  `${adding(['distanceUm'])}, firstTrackedDate = min(firstTrackedDate, excluded.firstTrackedDate)`,
-);
 
-/** Stores the apps with their newest labels, and returns their ids by package name. */
-async function registerApps(db, packageNames, labelsOf) {
+/** Stores the apps, with any `labels` that are known, and returns their ids by package name. */
+export async function registerApps(db, packageNames, labels) {
   if (packageNames.length === 0) return new Map();
-  const labels = new Map(Object.entries(await labelsOf(packageNames)));
   await saveApps(
     db,
     packageNames.map((name) => [name, labels.get(name)]),
@@ -52,11 +48,53 @@ async function registerApps(db, packageNames, labelsOf) {
   return new Map(rows.map(({ key, id }) => [packageNames[key], id]));
 }
 
+/** An amount that was taken back may leave nothing in its row. */
+async function dropEmptied(db, table, amounts, rows) {
+  const suspects = rows.filter((row) => amounts.every((name) => row[name] <= 0));
+  if (suspects.length === 0) return;
+  await db.runAsync(
+    `DELETE FROM ${table} WHERE date IN (SELECT value FROM json_each(?))
+     AND ${amounts.map((name) => `${name} = 0`).join(' AND ')}`,
+    [JSON.stringify(suspects.map((row) => row.date))],
+  );
+}
+
+/** Sets the all-time total to `totalSql`. Tracking began on the first date that was watched. */
+const saveLifetime = (db, totalSql, params = []) =>
+  db.runAsync(
+    `INSERT OR REPLACE INTO lifetime (id, distanceUm, firstTrackedDate)
+     SELECT 1, (${totalSql}), date FROM dayStat
+     WHERE watched > 0 OR distanceUm > 0 ORDER BY date LIMIT 1`,
+    params,
+  );
+
+export const recountLifetime = (db) => saveLifetime(db, 'SELECT sum(distanceUm) FROM dayStat');
+
+/** Adds rows of amounts to the totals. `ids` holds each of their apps. */
+export async function addToTotals(db, { days, apps }, ids) {
+  if (days.length === 0) return;
+  await addToAppTotals(
+    db,
+    apps.map((app) => [app.date, ids.get(app.packageName), ...valuesOf(app, APP_AMOUNTS)]),
+  );
+  await addToDays(
+    db,
+    days.map((day) => [day.date, day.wakeTs, day.wakeTime, ...valuesOf(day, DAY_AMOUNTS)]),
+  );
+  await dropEmptied(db, 'dailyAppTotal', APP_AMOUNTS, apps);
+  await dropEmptied(db, 'dayStat', DAY_AMOUNTS, days);
+  await saveLifetime(db, 'SELECT total(distanceUm) + ? FROM lifetime', [
+    totalOf(days, 'distanceUm'),
+  ]);
+}
+
 /** Writes one batch's `changes` from the rollup. Call it inside a transaction. */
 export async function saveChanges(db, changes, labelsOf) {
-  const { scrollEvents, screenEvents, sessions, bursts, apps, days } = changes;
-  const packageNames = new Set([...sessions, ...bursts].map((span) => span.packageName));
-  const ids = await registerApps(db, [...packageNames], labelsOf);
+  const { scrollEvents, screenEvents, sessions, bursts, apps } = changes;
+  const packageNames = [
+    ...new Set([...sessions, ...bursts, ...apps].map((row) => row.packageName)),
+  ];
+  const ids = await registerApps(db, packageNames, await labelsOf(packageNames));
 
   await saveScrollEvents(
     db,
@@ -77,23 +115,5 @@ export async function saveChanges(db, changes, labelsOf) {
     sessions.map((session) => [...spanRow(session), session.distanceUm]),
   );
   await saveBursts(db, bursts.map(spanRow));
-  await addToAppTotals(
-    db,
-    apps.map((app) => [app.date, ids.get(app.packageName), ...amountsOf(app)]),
-  );
-  await addToDays(
-    db,
-    days.map((day) => [day.date, day.wakeTs, day.wakeTime, day.typingMs, ...amountsOf(day)]),
-  );
-  await addToLifetime(
-    db,
-    days.filter((day) => day.distanceUm !== 0).map((day) => [1, day.distanceUm, day.date]),
-  );
-}
-
-/** Deletes raw events older than two days. No total is worked out from them. */
-export async function pruneRawEvents(db, now) {
-  for (const table of ['scrollEvent', 'screenOnEvent']) {
-    await db.runAsync(`DELETE FROM ${table} WHERE ts < ?`, [now - RAW_EVENTS_KEPT_MS]);
-  }
+  await addToTotals(db, changes, ids);
 }

@@ -1,21 +1,39 @@
+import { readObject } from './keyValues.js';
+import { noteLoss } from './loss.js';
 import { readLifetime } from './reports.js';
 
 const KEY = 'lifetime';
 
-/** A copy of Lifetime outside the database, to show while the database will not open. */
+/**
+ * A copy of Lifetime outside the database, to show while the database will not open. The total
+ * never falls by itself, so the copy also shows when history has gone missing.
+ */
 export function createLifetimeCopy(keyValues, database) {
+  /** Undefined until it has been read. */
   let saved;
+  const read = () => readObject(keyValues, KEY);
+
+  const rebuild = (isWanted) =>
+    database.run(async (db) => {
+      if (saved === undefined) saved = await read();
+      const lifetime = await readLifetime(db);
+      const next = lifetime.firstTrackedDate === null ? null : lifetime;
+      const lostMm = (saved?.allTimeMm ?? 0) - lifetime.allTimeMm;
+      if (lostMm > 0) await noteLoss(keyValues, { lostMm });
+      else if (!isWanted || JSON.stringify(next) === JSON.stringify(saved)) return;
+      await (next ? keyValues.setItem(KEY, JSON.stringify(next)) : keyValues.removeItem(KEY));
+      saved = next;
+    });
+
   return {
-    /** Rebuilds the copy from the tables. */
-    refresh: () =>
-      database.run(async (db) => {
-        const lifetime = await readLifetime(db);
-        const json = JSON.stringify(lifetime);
-        if (json === saved) return;
-        if (lifetime.firstTrackedDate === null) await keyValues.removeItem(KEY);
-        else await keyValues.setItem(KEY, json);
-        saved = json;
-      }),
-    read: async () => JSON.parse(await keyValues.getItem(KEY)),
+    read,
+    refresh: () => rebuild(true),
+    /** Notes a loss before new scrolling can make up for it. */
+    checkForLoss: () => rebuild(false),
+    /** For a fall that the user asked for. */
+    clear() {
+      saved = null;
+      return keyValues.removeItem(KEY);
+    },
   };
 }

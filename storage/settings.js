@@ -1,33 +1,45 @@
 import * as v from 'valibot';
+import { readObject } from './keyValues.js';
 
 const KEY = 'settings';
 
 const flag = v.boolean('must be true or false');
-const time = v.pipe(
+export const timeOfDay = v.pipe(
   v.string('must be a time'),
   v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:mm'),
 );
 const choice = (...options) => v.picklist(options, `must be one of ${options.join(', ')}`);
 
+const names = v.array(v.string('must be names'), 'must be a list');
+const size = v.pipe(v.number(), v.minValue(1), v.maxValue(10_000));
+const calibrations = v.array(v.object({ aspect: size, longSideMm: size }), 'must be a list');
+
+/** Marks a setting that describes one phone, and so is left out of a backup. */
+const THIS_PHONE = true;
+
 /** Each setting's rule and default. */
 const FIELDS = {
   midnightSummary: [flag, false],
   morningReport: [flag, false],
-  morningTime: [time, '08:30'],
-  lateStart: [time, '00:00'],
-  lateEnd: [time, '05:00'],
+  morningTime: [timeOfDay, '08:30'],
+  lateStart: [timeOfDay, '00:00'],
+  lateEnd: [timeOfDay, '05:00'],
   roastLevel: [choice('off', 'mild', 'savage'), 'mild'],
   units: [choice('metric', 'imperial'), 'metric'],
-  excludedPackages: [v.array(v.string('must be names'), 'must be a list'), []],
+  excludedPackages: [names, []],
   internetAllowed: [flag, false],
   liveRoasts: [flag, false],
   liveRoastsOffered: [flag, false],
-  notificationsRefused: [flag, false],
-  welcomed: [flag, false],
+  notificationsRefused: [flag, false, THIS_PHONE],
+  blockedNotifications: [names, [], THIS_PHONE],
+  welcomed: [flag, false, THIS_PHONE],
+  calibrations: [calibrations, [], THIS_PHONE],
 };
 
 const mapFields = (pick) =>
-  Object.fromEntries(Object.entries(FIELDS).map(([name, field]) => [name, pick(...field, name)]));
+  Object.fromEntries(
+    Object.entries(FIELDS).map(([name, field]) => [name, pick(field[0], field[1], name)]),
+  );
 
 export const DEFAULT_SETTINGS = mapFields((rule, fallback) => fallback);
 
@@ -46,11 +58,9 @@ export function changeSettings(settings, patch) {
   return output;
 }
 
-const STORED = v.fallback(v.pipe(v.string(), v.parseJson(), v.looseObject({})), {});
-
-/** Stored text as settings, with the default in place of each field that is damaged. */
-function salvage(text) {
-  const stored = v.parse(STORED, text);
+/** Stored values as settings, with the default in place of each field that is damaged. */
+function salvage(values) {
+  const stored = { ...values };
   if (Array.isArray(stored.excludedPackages)) {
     stored.excludedPackages = stored.excludedPackages.filter((name) => typeof name === 'string');
   }
@@ -62,12 +72,16 @@ function salvage(text) {
   return { ...settings, lateStart, lateEnd };
 }
 
+/** The settings among `values` that can go to another phone. */
+export const portableSettings = (values) =>
+  Object.fromEntries(Object.entries(salvage(values)).filter(([name]) => !FIELDS[name][2]));
+
 export function createSettingsStore(keyValues) {
   let settings = null;
   return {
     async read() {
       if (settings === null) {
-        const stored = salvage(await keyValues.getItem(KEY));
+        const stored = salvage(await readObject(keyValues, KEY));
         settings ??= stored;
       }
       return settings;

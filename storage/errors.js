@@ -1,0 +1,28 @@
+/** SQLite's own words for each cause. Only they are the same through every driver. */
+const CAUSES = {
+  'damaged-database': /malformed|not a database/i,
+  'disk-full': /disk is full|no space left|ENOSPC/i,
+  'locked-database': /database (table )?is locked/i,
+};
+
+const MESSAGES = {
+  'damaged-database': 'Your history is damaged, and has been kept as it is.',
+  'disk-full': 'Your phone’s storage is full.',
+  'locked-database': 'Your history is in use by another task.',
+  'newer-database': 'Your history was saved by a newer version of this app. Update the app.',
+  'unreadable-database': 'Your history could not be opened, and has been kept as it is.',
+};
+
+/** A key of MESSAGES, or undefined if `error` has no cause that we know. */
+export const problemOf = (error) =>
+  error.problem ?? Object.keys(CAUSES).find((problem) => CAUSES[problem].test(error.message));
+
+export const isDamage = (error) => problemOf(error) === 'damaged-database';
+
+/** The database will not open. */
+export class DatabaseUnusable extends Error {
+  constructor(problem, cause) {
+    super(MESSAGES[problem], { cause });
+    this.problem = problem;
+  }
+}
