@@ -1,39 +1,64 @@
-import catalogue from './catalogue.json';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { isTrue, trueLines } from './lines.js';
 
-/*
- * The deck remembers which lines were used: `{ used: [id], lastId, onToday }`. Today and the
- * notifications draw from the same one.
+/**
+ * @typedef {object} Deck Which lines were seen. Today and the notifications draw from the same one.
+ * @property {[number, number][]} used Each id and the day of its last use, the latest last.
+ * @property {{ id: number, date: string, tier: number, ts: number, untilMm: number } | null} onToday
  */
 
-const MIN_ROASTED_MM = 10;
-/** Today's line changes after this much more scrolling, or a tenth more if that is further. */
+/** A line is fresh again after this long. */
+const REST_DAYS = 15;
+/** The chance of a line about the moment, while there is a fresh one. */
+const SITUATIONAL_SHARE = 0.85;
+/** Today's line changes after this long, or this much more scrolling, or a tenth more if further. */
+const HOLD_MS = millisecondsInHour;
 const HOLD_MM = 5000;
 
-export const deservesRoast = (day, settings) =>
-  settings.roastLevel !== 'off' && day.totalMm >= MIN_ROASTED_MM;
+/** Situations by how seldom they come. A new record is news, and a lack of typing is not. */
+const RARITY = { record: 16, over: 6, late: 4, morning: 4, sitting: 4 };
 
-/** Picks a line not used since its tier was last exhausted, and never the one just seen. */
-export function drawLine(deck, tier, level, random) {
-  const ids = catalogue
-    .filter((line) => line.tier === tier && line.level === level)
-    .map((line) => line.id);
-  let used = deck.used ?? [];
-  if (ids.every((id) => used.includes(id))) used = used.filter((id) => !ids.includes(id));
+function pickWeighted(lines, random) {
+  const weightOf = (line) => RARITY[line.situation] ?? 1;
+  let left = random() * lines.reduce((sum, line) => sum + weightOf(line), 0);
+  return lines.find((line) => (left -= weightOf(line)) < 0) ?? lines.at(-1);
+}
 
-  const unused = ids.filter((id) => !used.includes(id));
-  const unseen = unused.filter((id) => id !== deck.lastId && id !== deck.onToday?.id);
-  const choices = unseen.length > 0 ? unseen : unused;
-  const id = choices[Math.floor(random() * choices.length)];
-  return { ...deck, used: [...used, id], lastId: id };
+/** Picks a true line that is fresh, or else the one that has rested longest. */
+export function drawLine(deck, facts, now, random) {
+  const today = Math.floor(now / millisecondsInDay);
+  const lines = trueLines(facts).filter((line) => line.id !== deck.onToday?.id);
+  const resting = deck.used.filter(([, day]) => Math.abs(today - day) < REST_DAYS);
+  const restingIds = new Set([...resting, ...deck.used.slice(-1)].map(([id]) => id));
+  const fresh = lines.filter((line) => !restingIds.has(line.id));
+  const situational = fresh.filter((line) => line.situation !== 'any');
+  const general = fresh.filter((line) => line.situation === 'any');
+  const isSituational =
+    situational.length > 0 && (general.length === 0 || random() < SITUATIONAL_SHARE);
+
+  // Among the fresh, those never seen come first.
+  const choices = isSituational ? situational : general;
+  const seenIds = new Set(deck.used.map(([id]) => id));
+  const unseen = choices.filter((line) => !seenIds.has(line.id));
+  const id =
+    choices.length > 0
+      ? pickWeighted(unseen.length > 0 ? unseen : choices, random).id
+      : deck.used.find(([used]) => lines.some((line) => line.id === used))[0];
+  const used = [...deck.used.filter(([other]) => other !== id), [id, today]];
+  return { deck: { ...deck, used }, id };
 }
 
 /** The deck with a line in `onToday`: the same deck for as long as that line should hold still. */
-export function holdLine(deck, { date, totalMm }, tier, level, random) {
+export function holdLine(deck, facts, { date, totalMm }, now, random) {
   const held = deck.onToday;
   const holds =
-    held?.date === date && held.tier === tier && held.level === level && totalMm < held.untilMm;
+    held?.date === date &&
+    held.tier === facts.tier &&
+    totalMm < held.untilMm &&
+    Math.abs(now - held.ts) < HOLD_MS &&
+    isTrue(held.id, facts);
   if (holds) return deck;
-  const next = drawLine(deck, tier, level, random);
+  const next = drawLine(deck, facts, now, random);
   const untilMm = totalMm + Math.max(HOLD_MM, totalMm / 10);
-  return { ...next, onToday: { id: next.lastId, date, tier, level, untilMm } };
+  return { ...next.deck, onToday: { id: next.id, date, tier: facts.tier, ts: now, untilMm } };
 }
