@@ -1,63 +1,51 @@
-import { pruneRawEvents } from '../storage/changes.js';
-import { catchUp } from './recording/catchUp.js';
-import { sendDueRoast, wantsLiveRoasts } from './notifications/roasts.js';
-import { sendDueSummaries, nextSummaryAt } from './notifications/summaries.js';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { compact, pruneRawEvents } from '../storage/pruning.js';
+import { isOn, KINDS } from './notifications/kinds.js';
+import { sendDueRoast } from './notifications/roasts.js';
+import { nextSummaryAt, sendDueSummaries } from './notifications/summaries.js';
 
-const RETRY_MS = 60_000;
+/**
+ * @typedef {object} RecorderConfig What the recorder is told. docs/android.md explains each field.
+ * @property {string[]} excludedPackages
+ * @property {number} madeAt
+ * @property {number | null} summaryAt
+ * @property {number} recheckAt
+ * @property {number | null} scrollTaskAfter
+ * @property {import('../tracking/roasts/live.js').ScrollBudget | null} scrollBudget
+ */
 
-/** The settings that need permission to post notifications. */
-export const NOTIFYING = ['midnightSummary', 'morningReport', 'liveRoasts'];
+/** Raw records must be pruned even on a phone where nothing else starts JavaScript. */
+const LONGEST_REST_MS = millisecondsInDay + 5 * millisecondsInMinute;
 
-export const withNotificationsRefused = (settings) => ({
-  ...settings,
-  ...Object.fromEntries(NOTIFYING.map((name) => [name, false])),
-  notificationsRefused: true,
-});
-
-/** Orders for the recorder that need no database, and that have it wake us soon for better ones. */
+/** @returns {RecorderConfig} One that needs no database, and has us started soon for a better one. */
 export function provisionalConfig(settings, clock) {
   const now = clock.now();
-  const summaryAt = nextSummaryAt(settings, clock, now);
   return {
     excludedPackages: settings.excludedPackages,
-    summaryAt,
-    recheckAt: summaryAt === null ? null : now + RETRY_MS,
-    scrollWakeAfter: wantsLiveRoasts(settings) ? now : null,
+    madeAt: now,
+    summaryAt: nextSummaryAt(settings, clock, now),
+    recheckAt: now + millisecondsInMinute,
+    scrollTaskAfter: isOn(KINDS.roast, settings) ? now : null,
+    scrollBudget: null,
   };
 }
 
-/** The settings, brought into line with a notification permission withdrawn or given since. */
-async function followPermission({ notifier, settingsStore }) {
-  const settings = await settingsStore.read();
-  const granted = (await notifier.permission()) === 'granted';
-  if (!granted && NOTIFYING.some((name) => settings[name])) {
-    await settingsStore.write(withNotificationsRefused(settings));
-  } else if (granted && settings.notificationsRefused) {
-    await settingsStore.write({ ...settings, notificationsRefused: false });
-  }
-  return settingsStore.read();
-}
-
 /**
- * Everything that must also happen with the app closed: catch up, prune, send what is due, and
- * tell the recorder when to wake us next. Only a run that succeeds gives new times, which is how
- * the recorder knows to try again.
+ * What follows a catch-up that began at `now`, also with the app closed: send what is due, tell
+ * the recorder when to start us next, and prune. Only a run that gets that far gives new times,
+ * which is how the recorder knows to try again.
  */
-export async function doBackgroundWork(deps, { mayRoast }) {
-  const { clock, database, lifetimeCopy, source } = deps;
-  const settings = await followPermission(deps);
-  // Read before catching up, so that a summary is never due for a time that the totals lack.
-  const now = clock.now();
-  await catchUp(deps, settings);
-
-  const times = await database.run(async (db) => {
-    await pruneRawEvents(db, now);
-    return {
-      summaryAt: nextSummaryAt(settings, clock, now),
-      recheckAt: await sendDueSummaries(db, deps, settings, now),
-      scrollWakeAfter: await sendDueRoast(db, deps, settings, mayRoast),
-    };
+export async function doBackgroundWork(deps, settings, now, { mayRoast }) {
+  const { clock, database, recorder } = deps;
+  const recheckAt = await sendDueSummaries(deps, settings, now);
+  const whenScrolling = await sendDueRoast(deps, settings, mayRoast);
+  await recorder.configure({
+    excludedPackages: settings.excludedPackages,
+    madeAt: now,
+    summaryAt: nextSummaryAt(settings, clock, now),
+    recheckAt: recheckAt ?? now + LONGEST_REST_MS,
+    ...whenScrolling,
   });
-  await source.configure({ excludedPackages: settings.excludedPackages, ...times });
-  await lifetimeCopy.refresh();
+  await database.transaction((db) => pruneRawEvents(db, clock.now()));
+  await database.run(compact);
 }

@@ -1,24 +1,40 @@
-import { DatabaseUnusable } from '../storage/database.js';
+import { DatabaseUnusable } from '../storage/errors.js';
+import { progress } from '../storage/progress.js';
 import * as reports from '../storage/reports.js';
-import { readProgress } from './recording/catchUp.js';
+import { openHistory } from './history.js';
 import { roastForToday } from './notifications/roasts.js';
 
 /** What the screens read. Dates are 'YYYY-MM-DD', and ranges include both ends. */
-export function createQueries(deps, recorder) {
-  const { database, lifetimeCopy, settingsStore } = deps;
+export function createQueries(deps) {
+  const { database, lifetimeCopy, recorder, settingsStore } = deps;
   const query =
     (read) =>
     (...args) =>
       database.run((db) => read(db, ...args));
+  const fromHistory = (read) =>
+    query(async (db, ...args) => read(await openHistory(db, deps), db, ...args));
 
   return {
-    days: query(reports.readDays),
+    days: fromHistory((history, _db, from, to) => history.days(from, to)),
+    nights: fromHistory((history, _db, from, to) => history.nights(from, to)),
     apps: query(reports.readApps),
     nightApps: query(reports.readNightApps),
-    appDays: query(reports.readAppDays),
-    skippedLines: query(async (db) => (await readProgress(db)).skippedLines),
-    roast: query(async (db) => roastForToday(db, deps, await settingsStore.read())),
+    appDays: fromHistory(async (history, db, packageName, from, to) => {
+      const days = await history.days(from, to);
+      const own = await reports.readAppDays(db, packageName, from, to);
+      return own.map((row, index) => ({ ...row, coverage: days[index].coverage }));
+    }),
+
+    /** Today's figures and their roast, read together so that they cannot disagree. */
+    today: fromHistory(async (history, db) => {
+      const context = await history.dayInContext(history.today);
+      const roast = await roastForToday(db, deps, history, context);
+      return { day: context.day, apps: context.apps, usualMm: context.usualMm, roast };
+    }),
+
+    skippedLines: query(async (db) => (await progress.read(db)).skippedLines),
     appIcon: (packageName) => recorder.appIcon(packageName),
+    display: () => recorder.display(),
 
     lifetime: () =>
       database.run(reports.readLifetime).catch(async (error) => {
@@ -38,9 +54,13 @@ export function createQueries(deps, recorder) {
         ...(await recorder.installedApps()).map((app) => [app.packageName, app.label]),
       ]);
       const { compare } = new Intl.Collator();
-      return [...labels]
+      const apps = [...labels]
         .map(([packageName, appLabel]) => ({ packageName, appLabel }))
-        .sort((a, b) => compare(a.appLabel, b.appLabel));
+        .sort((a, b) => compare(a.appLabel, b.appLabel) || compare(a.packageName, b.packageName));
+      return apps.map((app, index) => ({
+        ...app,
+        sharesLabel: [index - 1, index + 1].some((at) => apps[at]?.appLabel === app.appLabel),
+      }));
     },
   };
 }

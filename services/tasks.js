@@ -3,6 +3,7 @@ import { defineTask } from 'expo-task-manager';
 import { AppRegistry } from 'react-native';
 import { tracker } from './sharedTracker.js';
 
+/** Android stores this name with the task. */
 const PERIODIC_TASK = 'upkeep';
 const PERIOD_MINUTES = 6 * 60;
 

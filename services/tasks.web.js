@@ -1,5 +1,5 @@
-import { tracker } from './sharedTracker.js';
 import { clock, recorder } from './platform/current';
+import { tracker } from './sharedTracker.js';
 
 recorder.onTask(tracker.runInBackground);
 // The local clock's timers run only when it is advanced, so real time needs a nudge.

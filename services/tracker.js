@@ -1,121 +1,139 @@
 import { Mutex } from 'async-mutex';
 import { createDatabase } from '../storage/database.js';
 import { createLifetimeCopy } from '../storage/lifetimeCopy.js';
-import { changeSettings, createSettingsStore } from '../storage/settings.js';
-import { lateNightWindow } from '../tracking/nights.js';
-import { dateAt, dateOfDay, wallTimeOn } from '../utils/dates.js';
-import { catchUp } from './recording/catchUp.js';
+import { forgetLoss } from '../storage/loss.js';
+import { createSettingsStore } from '../storage/settings.js';
+import { doBackgroundWork } from './backgroundWork.js';
+import { makeBackup, planRestore, restore } from './backup.js';
+import { createDeletion } from './deletion.js';
+import { createFailures } from './failures.js';
+import { askPermission, followPermission } from './notifications/permission.js';
 import { createQueries } from './queries.js';
+import { catchUp } from './recording/catchUp.js';
+import { refreshLabels } from './recording/labels.js';
 import { createScrollSource } from './recording/scrollSource.js';
-import {
-  NOTIFYING,
-  provisionalConfig,
-  doBackgroundWork,
-  withNotificationsRefused,
-} from './backgroundWork.js';
+import { applySettings } from './settingsChange.js';
+import { readStatus } from './status.js';
 
-/** A failure is shown once it has outlasted this many tries. */
-const QUIET_FAILURES = 2;
+/**
+ * @typedef {object} Platform What differs between a phone, a browser and a test.
+ * @property {object} recorder The functions of ScrollObserverModule.kt, or a stand-in's.
+ * @property {ReturnType<import('./notifications/notifier.js').createNotifier>} notifier
+ * @property {Clock} clock
+ * @property {{ getItem: Function, setItem: Function, removeItem: Function }} keyValues
+ * @property {(generation: number) => Promise<object>} openDatabase An expo-sqlite connection.
+ * @property {(generation: number) => Promise<void>} deleteDatabase One that is absent is no error.
+ * @property {(line: string) => void} log
+ *
+ * @typedef {object} Clock
+ * @property {() => number} now
+ * @property {() => number} uptime Milliseconds since the phone started, whatever its clock says.
+ * @property {(ts: number) => number} utcOffsetMinutes
+ * @property {() => boolean} uses24Hours
+ */
 
-/** The whole app below the screens, built from a platform's deps. */
+/**
+ * The whole app below the screens. Its parts are given `deps`: the platform, and the stores and the
+ * source that are built on it here.
+ *
+ * @param {Platform} platform
+ */
 export function createTracker(platform) {
-  const { recorder, notifier, clock, keyValues } = platform;
+  const { recorder, notifier, clock, keyValues, log } = platform;
   const source = createScrollSource(recorder);
   const database = createDatabase(platform);
   const settingsStore = createSettingsStore(keyValues);
   const lifetimeCopy = createLifetimeCopy(keyValues, database);
-  const deps = { source, notifier, clock, database, settingsStore, lifetimeCopy };
+  const stores = { database, settingsStore, lifetimeCopy };
+  const deps = { recorder, notifier, clock, keyValues, log, source, ...stores };
+  const failures = createFailures(log);
+  const deletion = createDeletion(deps);
 
   /** Work that catches up or changes settings takes turns. Queries slip in between its chunks. */
   const turns = new Mutex();
+  const inTurn =
+    (work) =>
+    (...args) =>
+      turns.runExclusive(() => work(...args));
   let revision = null;
-  let failures = 0;
-  let problem = null;
   source.start();
 
-  /** Runs work that is tried again by itself, so a failure is noted for the screen, not thrown. */
-  async function attempt(work) {
-    try {
-      await work();
-      [failures, problem] = [0, null];
-    } catch (error) {
-      failures += 1;
-      problem = error.problem ?? (failures > QUIET_FAILURES ? 'saving' : null);
+  async function refresh({ finishesFile = false } = {}) {
+    if (revision === null) await lifetimeCopy.checkForLoss();
+    if (finishesFile) {
+      // Only a finished file is deleted, so this leaves no raw record behind in the journal.
+      await recorder.flush();
+      await recorder.finishJournalFile();
     }
+    const reached = JSON.stringify((await catchUp(deps, await settingsStore.read())) ?? {});
+    if (reached !== revision) await lifetimeCopy.refresh();
+    revision = reached;
   }
 
-  const tryBackgroundWork = (options = { mayRoast: false }) =>
-    attempt(() => doBackgroundWork(deps, options));
-
-  async function refresh() {
-    const position = await catchUp(deps, await settingsStore.read());
-    const reached = position ? `${position.file}:${position.offset}` : null;
-    if (reached === revision) return;
-    revision = reached;
-    await lifetimeCopy.refresh();
+  async function runJobs({ mayRoast = false } = {}) {
+    // Read before catching up, so that a summary is never due for a time that the totals lack.
+    const now = clock.now();
+    const isCaughtUp = await failures.attempt('catch-up', () => refresh({ finishesFile: true }));
+    await failures.attempt('background', async () => {
+      await deletion.finish();
+      const settings = await followPermission(deps);
+      if (isCaughtUp) await doBackgroundWork(deps, settings, now, { mayRoast });
+    });
   }
 
   async function tick() {
-    await turns.runExclusive(() => attempt(refresh));
-    const lateNight = lateNightWindow(await settingsStore.read());
-    const wall = wallTimeOn(clock);
-    return {
-      revision,
-      problem,
-      today: dateAt(wall),
-      night: dateOfDay(lateNight.nightAt(wall)),
-      isLate: lateNight.contains(wall),
-      ...(await source.status()),
-    };
+    await turns.runExclusive(async () => {
+      if (failures.isFailing('catch-up') || failures.isFailing('background')) await runJobs();
+      else await failures.attempt('catch-up', refresh);
+    });
+    return { revision, problem: failures.problem(), ...(await readStatus(deps)) };
   }
 
-  async function applySettings(patch, refused) {
-    const before = await settingsStore.read();
-    let after = changeSettings(before, patch);
-    if (refused) after = withNotificationsRefused(after);
-
-    if (after.lateStart !== before.lateStart || after.lateEnd !== before.lateEnd) {
-      // Records that are still waiting belong to the old window.
-      await catchUp(deps, before);
-    }
-    try {
-      await source.configure(provisionalConfig(after, clock));
-      await settingsStore.write(after);
-    } catch (error) {
-      // The recorder obeys orders even if it cannot save them, and must match what Settings shows.
-      await source.configure(provisionalConfig(before, clock));
-      throw error;
-    }
-    if (after.roastLevel === 'off') await notifier.cancel('roast');
-    await tryBackgroundWork();
+  /** Runs `change` in turn, after any prompt for the notifications that `patch` turns on. */
+  async function changeWith(patch, change) {
+    await askPermission(notifier, patch);
+    await turns.runExclusive(async () => {
+      await change();
+      await runJobs();
+    });
     return settingsStore.read();
   }
 
-  async function eraseEverything() {
-    // The journal goes first. Were the database to go first, a crash would bring its records back.
-    await source.wipe();
-    await database.erase();
-    await lifetimeCopy.refresh();
-    await Promise.all(['midnight', 'morning', 'roast'].map(notifier.cancel));
-    await tryBackgroundWork();
-  }
-
   return {
-    ...createQueries(deps, recorder),
+    ...createQueries(deps),
     /** The foreground's 5 s refresh. Its result is deep-equal to the last if nothing has changed. */
     tick,
     /** For when the app comes to the front. */
-    resume: () => turns.runExclusive(tryBackgroundWork),
-    /** For when the recorder or the system wakes JavaScript. */
-    runInBackground: () => turns.runExclusive(() => tryBackgroundWork({ mayRoast: true })),
+    resume: inTurn(async () => {
+      await runJobs();
+      await failures.attempt('labels', () => refreshLabels(deps));
+    }),
+    /** For when the recorder or the system starts JavaScript. */
+    runInBackground: inTurn(() => runJobs({ mayRoast: true })),
 
     settings: settingsStore.read,
-    async saveSettings(patch) {
-      const asks = NOTIFYING.some((name) => patch[name]);
-      const refused = asks && (await notifier.requestPermission()) !== 'granted';
-      return turns.runExclusive(() => applySettings(patch, refused));
-    },
-    deleteAllData: () => turns.runExclusive(eraseEverything),
+    saveSettings: (patch) => changeWith(patch, () => applySettings(deps, patch)),
+
+    makeBackup: inTurn(async () => {
+      await failures.attempt('catch-up', refresh);
+      return makeBackup(deps);
+    }),
+    planRestore: (file) => planRestore(deps, file),
+    restore: (plan) =>
+      changeWith(plan.patch, async () => {
+        // Days that are still in the journal are this phone's own too.
+        await refresh();
+        await restore(deps, plan);
+        revision = null;
+      }),
+    dismissLoss: () => forgetLoss(keyValues),
+    /** Resolves once the history has gone, to whether all that goes with it has too. */
+    deleteAllData: inTurn(async () => {
+      revision = null;
+      await deletion.begin();
+      await runJobs();
+      return deletion.isFinished();
+    }),
 
     openAccessibilitySettings: () => recorder.openAccessibilitySettings(),
     openNotificationSettings: () => recorder.openNotificationSettings(),

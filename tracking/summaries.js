@@ -1,42 +1,46 @@
 import { formatDate } from '../utils/dates.js';
 import { formatDistance } from '../utils/distance.js';
-import { shortLabel } from './roasts/wording.js';
+import { nightLabel, shortLabel } from '../utils/labels.js';
+import { changeFrom } from './trends.js';
 
 /*
- * When each summary is due and what it says. The day is always named, never called "yesterday",
- * because a notification can arrive late or be read later still.
+ * What each summary says. The day is always named, never called "yesterday", because a
+ * notification can arrive late or be read later still.
  */
-
-/**
- * Whether to send the summary that fell due on `dueDay`, given the last day that was dealt with.
- * One that has just been turned on waits for its next time. Travel can take the date back by up to
- * two days, and those are not sent again; further than that, the clock had been wrong.
- */
-export function settleSummary(lastDay, dueDay) {
-  if (lastDay === undefined || lastDay > dueDay + 2) return { send: false, lastDay: dueDay };
-  return { send: dueDay > lastDay, lastDay: Math.max(dueDay, lastDay) };
-}
 
 const dayName = (day) => formatDate(day.date, 'EEEE d MMMM');
 
-export function midnightText(day, roast, units) {
-  if (day.totalMm === 0) return { title: dayName(day), body: 'No scrolling was recorded.' };
-  const total = `You scrolled ${formatDistance(day.totalMm, units)}.`;
-  const body = [`${total} Top app: ${shortLabel(day.topApp)}.`, roast].filter(Boolean).join('\n');
-  return { title: dayName(day), body };
+const sentences = (...texts) => texts.filter(Boolean).join(' ');
+
+function total(day, units) {
+  if (day.totalMm > 0) return `You scrolled ${formatDistance(day.totalMm, units)}.`;
+  return day.coverage === 'none' ? 'This day was not tracked.' : 'No scrolling was recorded.';
+}
+
+const caveats = (day, isRecording) =>
+  sentences(
+    day.coverage === 'partial' && 'Only part of this day was tracked.',
+    !isRecording && 'Tracking has stopped. Tap to fix it.',
+  );
+
+export function midnightText({ day, apps, roast, isRecording }, { units }) {
+  const topApp = apps.length > 0 && `Top app: ${shortLabel(apps[0].appLabel)}.`;
+  const figures = sentences(total(day, units), topApp, caveats(day, isRecording));
+  return { title: dayName(day), body: roast ? `${figures}\n${roast}` : figures };
 }
 
 /** The night of the reported day is the one that has just ended. */
-export function morningText(day, units) {
+export function morningText({ day, night, usualMm, isRecording }, { units }) {
   const distance = (mm) => formatDistance(mm, units);
-  const lines = [
-    day.totalMm === 0 ? 'No scrolling was recorded.' : `You scrolled ${distance(day.totalMm)}.`,
-  ];
-  if (day.totalMm > 0 || day.lateNightMm > 0) {
-    lines.push(
-      `Late that night: ${distance(day.lateNightMm)}.`,
-      `First hour awake: ${day.wakeTs === null ? 'no wake detected' : distance(day.firstHourMm)}.`,
-    );
-  }
-  return { title: `Morning report for ${dayName(day)}`, body: lines.join(' ') };
+  const isCompared = usualMm !== null && day.coverage === 'full';
+  const hasDetails = day.totalMm > 0 || night.lateNightMm > 0;
+  const late = night.coverage === 'none' ? 'not tracked' : distance(night.lateNightMm);
+  const firstHour = day.wakeTs === null ? 'no wake detected' : distance(day.firstHourMm);
+  const body = sentences(
+    total(day, units),
+    isCompared && `That is ${changeFrom(usualMm, day.totalMm)} your usual ${distance(usualMm)}.`,
+    hasDetails && `Late on ${nightLabel(day.date)}: ${late}. First hour awake: ${firstHour}.`,
+    caveats(day, isRecording),
+  );
+  return { title: `Morning report for ${dayName(day)}`, body };
 }

@@ -1,12 +1,12 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { catchUp, readProgress } from '../../services/recording/catchUp.js';
-import { OWN_PACKAGE } from '../../services/recording/ownPackage.js';
+import { catchUp } from '../../services/recording/catchUp.js';
 import { createScrollSource } from '../../services/recording/scrollSource.js';
 import { createDatabase } from '../../storage/database.js';
+import { progress } from '../../storage/progress.js';
 import { readDailyAppTotals, readLifetime, readStoredDays } from '../../storage/reports.js';
-import { sqliteFile } from './sqlite.js';
+import { nodeStorage } from './storage.js';
 import { createTraceRecorder } from './traceRecorder.js';
 
 const ALL_DATES = ['0000-01-01', '9999-12-31'];
@@ -15,7 +15,7 @@ const ALL_DATES = ['0000-01-01', '9999-12-31'];
 export async function readTotals(db) {
   return {
     allTimeMm: (await readLifetime(db)).allTimeMm,
-    skippedLines: (await readProgress(db)).skippedLines,
+    skippedLines: (await progress.read(db)).skippedLines,
     days: await readStoredDays(db, ...ALL_DATES),
     apps: await readDailyAppTotals(db, ...ALL_DATES),
   };
@@ -23,7 +23,6 @@ export async function readTotals(db) {
 
 async function replayInto(database, path, settings, batch) {
   const recorder = createTraceRecorder(path);
-  const ignoredPackages = [OWN_PACKAGE, ...settings.excludedPackages];
   // The file is thrown away, so there is no need to wait for the disk.
   await database.run((db) => db.execAsync('PRAGMA synchronous = OFF'));
 
@@ -31,13 +30,13 @@ async function replayInto(database, path, settings, batch) {
   while (!steps.next().done) {
     // Made afresh for each batch, so that only the database links one to the next.
     let latestTs = 0;
-    const source = createScrollSource(recorder, { ignoredPackages });
+    const source = createScrollSource(recorder);
     source.onEvent((event) => (latestTs = event.ts));
     source.start();
-    await catchUp({ source, database, clock: { now: () => latestTs } }, settings);
+    await catchUp({ recorder, source, database, clock: { now: () => latestTs } }, settings);
   }
 
-  const { checkpoint, skippedLines } = await database.run(readProgress);
+  const { checkpoint, skippedLines } = await database.run(progress.read);
   if (skippedLines > 0 && !checkpoint.hasContext) {
     throw new Error(
       'no context record is readable; a trace is UTF-8 JSON Lines and begins with one',
@@ -49,7 +48,7 @@ async function replayInto(database, path, settings, batch) {
 /** Runs a trace through the app's catch-up into a temporary database, and returns the totals. */
 export async function replayTrace(path, settings, batch) {
   const folder = mkdtempSync(join(tmpdir(), 'scroll-replay-'));
-  const database = createDatabase(sqliteFile(join(folder, 'replay.db')));
+  const database = createDatabase(nodeStorage(join(folder, 'replay.db')));
   try {
     return await replayInto(database, path, settings, batch);
   } finally {

@@ -18,7 +18,7 @@ function tracePaths(path) {
   const stats = statSync(path);
   if (stats.isFile()) return [path];
   if (!stats.isDirectory()) throw new Error('it is neither a file nor a folder');
-  const names = readdirSync(path).filter((name) => /^\d+\.jsonl$/.test(name));
+  const names = readdirSync(path).filter((name) => /^\d+(-\w+)?\.jsonl$/.test(name));
   if (names.length === 0) throw new Error('the folder holds no journal files, such as 1.jsonl');
   return names.sort((a, b) => parseInt(a) - parseInt(b)).map((name) => join(path, name));
 }
@@ -30,6 +30,7 @@ function tracePaths(path) {
 export function createTraceRecorder(path) {
   const paths = tracePaths(path);
   const sizes = [];
+  let growing = 0;
 
   function* growByLines(index, size, linesPerStep) {
     let lines = 0;
@@ -47,22 +48,24 @@ export function createTraceRecorder(path) {
     *play(linesPerStep) {
       for (const [index, file] of paths.entries()) {
         const { size } = statSync(file);
+        growing = index;
         if (linesPerStep) yield* growByLines(index, size, linesPerStep);
         sizes[index] = size;
       }
-      // An empty newest file marks the others as finished, so a last line needs no line end.
-      sizes.push(0);
+      // The last file is then finished too, so its last line needs no line end.
+      growing = null;
       yield;
     },
-    listJournal: async () => sizes.map((size, index) => ({ number: index + 1, size })),
-    async readJournal(number, offset, limit) {
-      const available = sizes[number - 1] - offset;
-      const bytes = readBytes(paths[number - 1], offset, Math.min(limit, available));
+    listJournal: async () =>
+      sizes.map((size, index) => ({ name: `${index + 1}`, size, finished: index !== growing })),
+    async readJournal(name, offset, limit) {
+      const available = sizes[name - 1] - offset;
+      const bytes = readBytes(paths[name - 1], offset, Math.min(limit, available));
       const length = bytes.lastIndexOf(LF) + 1 || bytes.lastIndexOf(CR) + 1 || bytes.length;
       return { text: bytes.toString('utf8', 0, length), length };
     },
     flush: async () => {},
-    dropJournalBefore: async () => {},
+    dropJournalFiles: async () => {},
     appLabels: async () => ({}),
   };
 }

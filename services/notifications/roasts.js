@@ -1,67 +1,91 @@
-import { readState, writeState } from '../../storage/savedState.js';
-import { readDayWithTopApp } from '../../storage/reports.js';
-import { lateNightWindow } from '../../tracking/nights.js';
-import { deservesRoast, drawLine, holdLine } from '../../tracking/roasts/deck.js';
-import { liveRoastReason, nextLiveCheck } from '../../tracking/roasts/live.js';
-import { shownTier } from '../../tracking/roasts/tiers.js';
-import { lineText } from '../../tracking/roasts/wording.js';
-import { dateAt, nextInstantAt, wallTimeOn } from '../../utils/dates.js';
-import { formatDistance } from '../../utils/distance.js';
-import { readProgress } from '../recording/catchUp.js';
+import { readAppLabel } from '../../storage/reports.js';
+import { defineState } from '../../storage/savedState.js';
+import { describeScreen } from '../../tracking/measure/screen.js';
+import { drawLine, holdLine } from '../../tracking/roasts/deck.js';
+import { roastFacts } from '../../tracking/roasts/facts.js';
+import { lineText, tellsTheTime } from '../../tracking/roasts/lines.js';
+import { dueRoast, liveTitle, nextLiveCheck } from '../../tracking/roasts/live.js';
+import { mainAppOf } from '../../tracking/rollup/sitting.js';
+import { nextInstantAt } from '../../utils/dates.js';
+import { openHistory } from '../history.js';
+import { isOn, KINDS } from './kinds.js';
 import { TODAY_LINK } from './links.js';
 
-async function readToday(db, clock, now, settings) {
-  const wall = wallTimeOn(clock, now);
-  const day = await readDayWithTopApp(db, dateAt(wall));
-  return { day, tier: shownTier(day.totalMm, lateNightWindow(settings).contains(wall)) };
-}
+/** A `Deck` of tracking/roasts/deck.js. Version 1 knew which lines were used, but not when. */
+const savedDeck = defineState('deck', {
+  defaults: { used: [], onToday: null },
+  upgrades: [({ used = [] }) => ({ used: used.map((id) => [id, 0]) })],
+});
+
+/** A `LastRoast` of tracking/roasts/live.js. */
+const savedLiveRoast = defineState('liveRoast', {
+  defaults: { ts: null, date: null, dayTier: 0, sitting: null },
+  upgrades: [({ last }) => ({ ts: last.ts, date: last.date, dayTier: last.tier })],
+});
 
 /** Takes a line for a notification from the stored deck, and returns its id. */
-export async function takeLine(db, tier, level) {
-  const deck = drawLine(await readState(db, 'deck'), tier, level, Math.random);
-  await writeState(db, 'deck', deck);
-  return deck.lastId;
+export async function takeLine(db, facts, now) {
+  const { deck, id } = drawLine(await savedDeck.read(db), facts, now, Math.random);
+  await savedDeck.write(db, deck);
+  return id;
 }
 
-/** The line for Today, or null. */
-export async function roastForToday(db, { clock }, settings) {
-  const { day, tier } = await readToday(db, clock, clock.now(), settings);
-  if (!deservesRoast(day, settings)) return null;
-  const before = await readState(db, 'deck');
-  const deck = holdLine(before, day, tier, settings.roastLevel, Math.random);
-  if (deck !== before) await writeState(db, 'deck', deck);
-  return lineText(deck.onToday.id, day, settings.units);
-}
-
-export const wantsLiveRoasts = (settings) => settings.liveRoasts && settings.roastLevel !== 'off';
-
-/** Posts a live roast if one is due and `mayPost`, and returns when scrolling should next wake us. */
-export async function sendDueRoast(db, { clock, notifier }, settings, mayPost) {
-  if (!wantsLiveRoasts(settings)) return null;
-  const now = clock.now();
-  const { day, tier } = await readToday(db, clock, now, settings);
-  const { last } = await readState(db, 'liveRoast');
-  const moment = {
+/** All that a roast could say about this moment. */
+async function readMoment(db, { clock }, history, context) {
+  const { now, wall, sitting } = history;
+  const app = sitting && mainAppOf(sitting);
+  return {
+    ...context,
     now,
-    totalMm: day.totalMm,
-    stretch: (await readProgress(db)).rollup?.stretch,
-    last: last && { ts: last.ts, tier: last.date === day.date ? last.tier : 0 },
+    wall,
+    uses24Hours: clock.uses24Hours(),
+    sitting: sitting && {
+      ...sitting,
+      appLabel: await readAppLabel(db, app.packageName),
+      isOneApp: app.isOnly,
+    },
   };
+}
 
-  const reason = mayPost && deservesRoast(day, settings) && liveRoastReason(moment);
-  if (reason) {
-    const id = await takeLine(db, tier, settings.roastLevel);
-    const minutes = Math.floor((moment.stretch.end - moment.stretch.start) / 60_000);
-    const title =
-      reason === 'tier'
-        ? `${formatDistance(day.totalMm, settings.units)} scrolled today`
-        : `${minutes} minutes of scrolling`;
-    // Noted before it is posted: a missed roast is better than one that breaks the limit.
-    moment.last = { ts: now, tier: day.roastTier, date: day.date };
-    await writeState(db, 'liveRoast', { last: moment.last });
-    await notifier.schedule('roast', now, title, lineText(id, day, settings.units), {
-      link: TODAY_LINK,
-    });
-  }
-  return nextLiveCheck(moment, nextInstantAt('00:00', clock, now));
+/** Today's line as `{ text, isTimed }`, or null. One that is timed goes out of date each minute. */
+export async function roastForToday(db, deps, history, context) {
+  const moment = await readMoment(db, deps, history, context);
+  const facts = roastFacts(moment, await deps.settingsStore.read());
+  if (facts === null) return null;
+  const before = await savedDeck.read(db);
+  const deck = holdLine(before, facts, context.day, history.now, Math.random);
+  // On a full disk the figures must still show.
+  if (deck !== before) await savedDeck.write(db, deck).catch(() => {});
+  const { id } = deck.onToday;
+  return { text: lineText(id, facts), isTimed: tellsTheTime(id) };
+}
+
+/** Starts the wait between live roasts afresh, for when the time of the last one has been deleted. */
+export const holdLiveRoasts = ({ clock, database }) =>
+  database.run((db) => savedLiveRoast.write(db, { ts: clock.now() }));
+
+/** Notes a due roast before it is posted: a missed one is better than one that breaks the limit. */
+async function claim(db, deps, settings, mayPost) {
+  const history = await openHistory(db, deps);
+  const moment = await readMoment(db, deps, history, await history.dayInContext(history.today));
+  const last = await savedLiveRoast.read(db);
+  const due = mayPost ? dueRoast(moment, last, settings) : null;
+  if (due === null) return { moment, last };
+
+  const facts = roastFacts({ ...moment, live: due }, settings);
+  const body = lineText(await takeLine(db, facts, moment.now), facts);
+  await savedLiveRoast.write(db, due.last);
+  return { moment, last: due.last, title: liveTitle(moment, due, settings), body };
+}
+
+/** Posts a live roast if one is due and `mayPost`. Returns when scrolling should next start us. */
+export async function sendDueRoast(deps, settings, mayPost) {
+  const { clock, database, notifier, recorder } = deps;
+  if (!isOn(KINDS.roast, settings)) return { scrollTaskAfter: null, scrollBudget: null };
+  const { moment, last, title, body } = await database.transaction((db) =>
+    claim(db, deps, settings, mayPost),
+  );
+  if (title) await notifier.schedule('roast', clock.now(), title, body, { link: TODAY_LINK });
+  const screen = describeScreen(await recorder.display(), settings.calibrations);
+  return nextLiveCheck(moment, last, screen, nextInstantAt('00:00', clock, moment.now));
 }

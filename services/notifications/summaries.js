@@ -1,81 +1,126 @@
-import { readState, writeState } from '../../storage/savedState.js';
-import { readDayWithTopApp } from '../../storage/reports.js';
-import { deservesRoast } from '../../tracking/roasts/deck.js';
-import { lineText } from '../../tracking/roasts/wording.js';
+import { defineState } from '../../storage/savedState.js';
+import { roastFacts } from '../../tracking/roasts/facts.js';
+import { isTrue, lineText } from '../../tracking/roasts/lines.js';
 import { SESSION_GAP_MS } from '../../tracking/rollup/spans.js';
-import { midnightText, morningText, settleSummary } from '../../tracking/summaries.js';
-import { dateOfDay, lastDayReaching, nextInstantAt, wallTimeOn } from '../../utils/dates.js';
-import { readProgress } from '../recording/catchUp.js';
+import { followClock, settleSummary } from '../../tracking/summarySchedule.js';
+import { dateOfDay, dayAt, isClockSet, nextInstantAt, wallTime } from '../../utils/dates.js';
+import { openHistory } from '../history.js';
+import { PLAIN_SUMMARY, SUMMARIES } from './kinds.js';
 import { dayLink } from './links.js';
 import { takeLine } from './roasts.js';
 
 const RECHECK_MS = 30_000;
 
-/** The time of day of each summary, or false for one that is off. */
-const summaryTimes = (settings) => ({
-  midnight: settings.midnightSummary && '00:00',
-  morning: settings.morningReport && settings.morningTime,
+/** Version 1 kept only the last day dealt with, and travel can bring back the two before it. */
+const fromVersion1 = (saved) => ({
+  schedules: Object.fromEntries(
+    Object.entries(saved).map(([id, { lastDay }]) => [
+      id,
+      { since: 0, sent: [2, 1, 0].map((back) => ({ day: lastDay - back })) },
+    ]),
+  ),
 });
 
+/** `clock` and `schedules` are in tracking/summarySchedule.js. `posted` has each kind's last text. */
+const savedSummaries = defineState('summaries', {
+  defaults: { clock: null, schedules: {}, posted: {} },
+  upgrades: [fromVersion1],
+});
+
+const timeOf = (kind, settings) => (settings[kind.setting] ? kind.timeOf(settings) : null);
+
 export function nextSummaryAt(settings, clock, now) {
-  const times = Object.values(summaryTimes(settings)).filter(Boolean);
-  return times.length ? Math.min(...times.map((time) => nextInstantAt(time, clock, now))) : null;
+  const times = SUMMARIES.map(([, kind]) => timeOf(kind, settings)).filter(Boolean);
+  if (times.length === 0 || !isClockSet(now)) return null;
+  return Math.min(...times.map((time) => nextInstantAt(time, clock, now)));
 }
 
-/** Posts the midnight summary, or corrects the one `posted`. Returns what is needed to correct it. */
-async function postMidnight(db, { clock, notifier }, settings, date, posted) {
-  const day = await readDayWithTopApp(db, date);
-  if (day.totalMm === posted?.totalMm) return posted;
-
-  let lineId;
-  if (deservesRoast(day, settings)) {
-    const sameTier = posted?.tier === day.roastTier && posted.level === settings.roastLevel;
-    lineId =
-      (sameTier && posted.lineId) || (await takeLine(db, day.roastTier, settings.roastLevel));
+/** The summary due on `day`, which is about the day before. It keeps `lineId` while that is true. */
+async function compose(db, deps, settings, kind, { day, lineId, isNew }) {
+  const history = await openHistory(db, deps);
+  const date = dateOfDay(day - 1);
+  const context = await history.dayInContext(date);
+  const [night] = await history.nights(date, date);
+  const facts = kind.hasRoast ? roastFacts({ ...context, isFinished: true }, settings) : null;
+  let line = null;
+  if (facts !== null && (isNew || lineId !== null)) {
+    line = isTrue(lineId, facts) ? lineId : await takeLine(db, facts, history.now);
   }
-  const roast = lineId && lineText(lineId, day, settings.units);
-  const { title, body } = midnightText(day, roast, settings.units);
-  await notifier.schedule('midnight', clock.now(), title, body, {
-    link: dayLink(date),
-    onlyIfShowing: posted !== undefined,
-  });
-  return { totalMm: day.totalMm, tier: day.roastTier, level: settings.roastLevel, lineId };
+  const roast = line && lineText(line, facts);
+  const text = kind.text({ ...context, night, roast, isRecording: history.isRecording }, settings);
+  return { day, lineId: line, ...text };
 }
-
-async function postMorning(db, { clock, notifier }, settings, date) {
-  const { title, body } = morningText(await readDayWithTopApp(db, date), settings.units);
-  await notifier.schedule('morning', clock.now(), title, body, { link: dayLink(date) });
-}
-
-const POST = { midnight: postMidnight, morning: postMorning };
 
 /**
- * Sends each summary that has fallen due by `now`, from totals that are already caught up. Returns
- * when to look again if the midnight summary may yet need correcting, or else null.
+ * Notes one summary as sent before it is, so that neither a full disk nor a second runtime can have
+ * it sent twice. Returns what to post, if anything, and the state to go back to should that fail.
  */
-export async function sendDueSummaries(db, deps, settings, now) {
-  const wall = wallTimeOn(deps.clock, now);
-  const sent = await readState(db, 'summaries');
+async function claim(db, deps, settings, [id, kind], now) {
+  const before = await savedSummaries.read(db);
+  const offset = deps.clock.utcOffsetMinutes(now);
+  const time = timeOf(kind, settings);
+  const { schedule, dueDay } = settleSummary(before.schedules[id], time, now, offset, before.clock);
+  const isNew = dueDay !== null;
+  const last = before.posted[id];
+  // The last one is corrected while it shows: its day may not have been final, or roasts now off.
+  const isCorrectable = kind.hasRoast && last?.day >= dayAt(wallTime(now, offset)) - 1;
+  const basis = isNew ? { day: dueDay, isNew } : isCorrectable && last;
+  const summary = basis ? await compose(db, deps, settings, kind, basis) : last;
+  await savedSummaries.write(db, {
+    ...before,
+    schedules: { ...before.schedules, [id]: schedule },
+    posted: { ...before.posted, [id]: summary },
+  });
+  return { before, isNew, summary: isNew || summary?.body !== last?.body ? summary : null };
+}
 
-  for (const [id, time] of Object.entries(summaryTimes(settings))) {
-    if (time) {
-      const { send, lastDay } = settleSummary(sent[id]?.lastDay, lastDayReaching(time, wall));
-      let posted = lastDay === sent[id]?.lastDay ? sent[id].posted : undefined;
-      if (send || posted) {
-        posted = await POST[id](db, deps, settings, dateOfDay(lastDay - 1), posted);
-      }
-      sent[id] = { lastDay, posted };
-    } else {
-      delete sent[id];
-    }
-    await writeState(db, 'summaries', sent);
+async function sendIfDue(deps, settings, entry, now) {
+  const { clock, database, log, notifier } = deps;
+  const [id] = entry;
+  const { before, isNew, summary } = await database.transaction((db) =>
+    claim(db, deps, settings, entry, now),
+  );
+  if (summary === null) return;
+  try {
+    await notifier.schedule(id, clock.now(), summary.title, summary.body, {
+      link: dayLink(dateOfDay(summary.day - 1)),
+      onlyIfShowing: !isNew,
+    });
+  } catch (error) {
+    await database.run((db) => savedSummaries.write(db, before));
+    throw error;
+  }
+  log(`${id} summary for ${dateOfDay(summary.day - 1)} ${isNew ? 'sent' : 'corrected'}`);
+  if (isNew) await notifier.cancel(PLAIN_SUMMARY);
+}
+
+/**
+ * Sends each summary that has fallen due by `caughtUpTo`, the time that the totals reach. Returns
+ * when to look again if one is being held back or may yet need correcting, or else null.
+ */
+export async function sendDueSummaries(deps, settings, caughtUpTo) {
+  const { clock, database, log } = deps;
+  const now = Math.min(caughtUpTo, clock.now());
+  if (!isClockSet(now)) return null;
+  const { settledAt } = await database.transaction(async (db) => {
+    const saved = await savedSummaries.read(db);
+    const followed = followClock(saved.clock, clock.now(), clock.uptime());
+    await savedSummaries.write(db, { ...saved, clock: followed });
+    return followed;
+  });
+  for (const entry of SUMMARIES) await sendIfDue(deps, settings, entry, now);
+  if (SUMMARIES.every(([, kind]) => !settings[kind.setting])) return null;
+  if (now < settledAt) {
+    log('summaries wait for the clock to settle');
+    return settledAt;
   }
 
   // A session is split by time, so the day that it began on is not final until it has ended.
-  const session = (await readProgress(db)).rollup?.sessions.open;
-  const unfinished =
-    sent.midnight?.posted &&
-    session?.parts[0].day < sent.midnight.lastDay &&
-    Math.abs(now - session.end) <= SESSION_GAP_MS;
-  return unfinished ? now + RECHECK_MS : null;
+  return database.run(async (db) => {
+    const { posted } = await savedSummaries.read(db);
+    const session = (await openHistory(db, deps)).openSession;
+    const isUnfinished =
+      session?.parts[0].day < posted.midnight?.day && Math.abs(now - session.end) <= SESSION_GAP_MS;
+    return isUnfinished ? now + RECHECK_MS : null;
+  });
 }

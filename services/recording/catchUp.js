@@ -1,27 +1,29 @@
-import { pruneRawEvents, saveChanges } from '../../storage/changes.js';
-import { readState, writeState } from '../../storage/savedState.js';
+import { saveChanges } from '../../storage/changes.js';
+import { progress } from '../../storage/progress.js';
+import { pruneRawEvents } from '../../storage/pruning.js';
 import { createRollup } from '../../tracking/rollup/rollup.js';
+import { lookUpLabels } from './labels.js';
 
-/** `{ checkpoint, rollup, skippedLines }` as of the last commit. Before the first, only the count. */
-export const readProgress = async (db) => ({
-  skippedLines: 0,
-  ...(await readState(db, 'progress')),
-});
-
-async function takeChunk(db, { source, clock }, settings) {
-  const before = await readProgress(db);
+async function takeChunk(db, deps, settings) {
+  const { source, clock } = deps;
+  const before = await progress.read(db);
+  const { countedUntil } = before;
   const rollup = createRollup(before.rollup, settings);
-  const stopListening = source.onEvent(rollup.add);
-  const chunk = await source.read(before.checkpoint).finally(stopListening);
-  if (chunk === null) return { checkpoint: before.checkpoint, more: false };
+  const addUncounted = (event) =>
+    (event.ts > countedUntil || event.type === 'context') && rollup.add(event);
+
+  const stopListening = source.onEvent(countedUntil === null ? rollup.add : addUncounted);
+  const chunk = await source.read(before.checkpoint, settings).finally(stopListening);
+  if (!chunk.checkpoint) return { ...chunk, checkpoint: before.checkpoint };
 
   const { changes, state } = rollup.finish();
-  await saveChanges(db, changes, source.appLabels);
+  await saveChanges(db, changes, (packageNames) => lookUpLabels(deps, packageNames));
   await pruneRawEvents(db, clock.now());
-  await writeState(db, 'progress', {
+  await progress.write(db, {
     checkpoint: chunk.checkpoint,
     rollup: state,
     skippedLines: before.skippedLines + chunk.skippedLines,
+    countedUntil: chunk.more ? countedUntil : null,
   });
   return chunk;
 }
@@ -34,12 +36,12 @@ async function takeChunk(db, { source, clock }, settings) {
  * another catch-up, neither loses a record nor counts one twice.
  */
 export async function catchUp(deps, settings) {
-  const { source, database } = deps;
-  await source.flush();
+  const { recorder, database } = deps;
+  await recorder.flush();
   for (;;) {
-    const { checkpoint, more } = await database.transaction((db) => takeChunk(db, deps, settings));
+    const chunk = await database.transaction((db) => takeChunk(db, deps, settings));
     // Also when nothing was new, in case the last run died between its commit and this.
-    if (checkpoint) await source.acknowledge(checkpoint);
-    if (!more) return checkpoint?.position;
+    if (chunk.spentFiles.length > 0) await recorder.dropJournalFiles(chunk.spentFiles);
+    if (!chunk.more) return chunk.checkpoint?.positions[0];
   }
 }

@@ -1,24 +1,30 @@
 import { createMeter } from '../../tracking/measure/meter.js';
 import { parseRecord } from '../../tracking/records.js';
-import { JOURNAL_START, readJournalChunk } from './journalReader.js';
-
-const FIRST_CHECKPOINT = { position: JOURNAL_START, hasContext: false, meter: undefined };
+import { readJournalChunk } from './journalReader.js';
+import { OWN_PACKAGE } from './ownPackage.js';
 
 /**
- * The app's view of a recorder: the native module on a phone, or a local stand-in. It turns the
- * journal into measured events, `{ type: 'scroll', ts, packageName, deltaPx, axis, distanceMm,
- * estimated }`, and passes the other records on as they are.
- *
- * A recorder drops excluded apps as it captures. `ignoredPackages` does that for a finished trace.
+ * @typedef {object} Checkpoint All that is needed to read on from a place in the journal.
+ * @property {import('./journalReader.js').Position[]} positions
+ * @property {boolean} hasContext
+ * @property {object} [meter] What the meter saved.
  */
-export function createScrollSource(recorder, { ignoredPackages = [] } = {}) {
-  const ignored = new Set(ignoredPackages);
-  const ignores = ignored.size > 0;
+
+const FIRST_CHECKPOINT = { positions: [], hasContext: false };
+
+/**
+ * The app's view of a recorder: the native module on a phone, or a local stand-in. It turns scroll
+ * records into measured events, and passes the other records on as they are. One that counts
+ * nothing becomes `{ type: 'still', ts }`, since it still shows that the service was watching.
+ */
+export function createScrollSource(recorder) {
   let listeners = [];
   let delivering = false;
 
-  function deliver(lines, checkpoint) {
-    const meter = createMeter(checkpoint.meter);
+  function deliver(lines, checkpoint, { excludedPackages = [], calibrations }) {
+    // The recorder drops these as it captures, unless it has lost its config.
+    const ignored = new Set([OWN_PACKAGE, ...excludedPackages]);
+    const meter = createMeter(checkpoint.meter, calibrations);
     let { hasContext } = checkpoint;
     let skippedLines = 0;
 
@@ -26,19 +32,15 @@ export function createScrollSource(recorder, { ignoredPackages = [] } = {}) {
       // Trimming also takes off a byte-order mark.
       const line = lines[index].trim();
       if (line === '') continue;
-      let event = parseRecord(line);
+      const record = parseRecord(line);
       // Before the first context there is no display or time zone to place a record in.
-      if (event === null || !(hasContext ||= event.type === 'context')) {
+      if (record === null || !(hasContext ||= record.type === 'context')) {
         skippedLines += 1;
         continue;
       }
-      if (ignores && ignored.has(event.packageName)) continue;
-
-      const { type } = event;
-      if (type === 'scroll') event = meter.measure(event);
-      else if (type === 'context') meter.setDisplay(event);
-      else if (type === 'start') meter.restart();
-      if (event !== null) for (let at = 0; at < listeners.length; at++) listeners[at](event);
+      if (ignored.has(record.packageName)) continue;
+      const event = meter.take(record) ?? { type: 'still', ts: record.ts };
+      for (let at = 0; at < listeners.length; at++) listeners[at](event);
     }
     return { skippedLines, hasContext, meter: meter.save() };
   }
@@ -57,26 +59,18 @@ export function createScrollSource(recorder, { ignoredPackages = [] } = {}) {
         listeners = listeners.filter((other) => other !== listener);
       };
     },
-    status: () => recorder.status(),
     isEnabled: async () => (await recorder.status()).service === 'running',
-    flush: () => recorder.flush(),
 
     /**
-     * Delivers the next chunk of events after `checkpoint`, and returns the checkpoint after them,
-     * or null if there is nothing new. The same checkpoint always leads to the same events.
+     * Delivers the next chunk of events after `checkpoint`. The result has the `checkpoint` after
+     * them, unless there was nothing new. The same checkpoint always leads to the same events.
      */
-    async read(checkpoint = FIRST_CHECKPOINT) {
-      if (!delivering) return null;
-      const { lines, position, more } = await readJournalChunk(recorder, checkpoint.position);
-      const { file, offset } = checkpoint.position;
-      if (position.file === file && position.offset === offset) return null;
-      const { skippedLines, ...state } = deliver(lines, checkpoint);
-      return { checkpoint: { position, ...state }, skippedLines, more };
+    async read(checkpoint = FIRST_CHECKPOINT, settings = {}) {
+      if (!delivering) return { spentFiles: [], more: false };
+      const { lines, positions, ...rest } = await readJournalChunk(recorder, checkpoint.positions);
+      if (positions === checkpoint.positions) return rest;
+      const { skippedLines, ...state } = deliver(lines, checkpoint, settings);
+      return { checkpoint: { positions, ...state }, skippedLines, ...rest };
     },
-    /** Everything before `checkpoint` is safely stored, so its files may go. */
-    acknowledge: (checkpoint) => recorder.dropJournalBefore(checkpoint.position.file),
-    wipe: () => recorder.wipeJournal(),
-    configure: (config) => recorder.configure(config),
-    appLabels: (packageNames) => recorder.appLabels(packageNames),
   };
 }

@@ -1,9 +1,9 @@
-import { join } from 'node:path';
 import * as fc from 'fast-check';
+import { join } from 'node:path';
 import { readTotals } from '../../scripts/node/replayTrace.js';
-import { sqliteFile } from '../../scripts/node/sqlite.js';
-import { catchUp } from '../../services/recording/catchUp.js';
+import { nodeStorage } from '../../scripts/node/storage.js';
 import { createLocalRecorder } from '../../services/platform/local/recorder.js';
+import { catchUp } from '../../services/recording/catchUp.js';
 import { createScrollSource } from '../../services/recording/scrollSource.js';
 import { createDatabase } from '../../storage/database.js';
 import { DEFAULT_SETTINGS } from '../../storage/settings.js';
@@ -11,13 +11,14 @@ import { histories, journalText } from '../support/histories.js';
 import { intercept } from '../support/phone.js';
 import { scratchFolder } from '../support/platform.js';
 
-const clock = { now: () => 0 };
+/** Every history is within two days of this, or after it and so pruned at once. */
+const clock = { now: () => Date.parse('2027-01-07T12:00Z') };
 const TABLES = ['scrollEvent', 'screenOnEvent', 'scrollSession', 'typingBurst'];
 
 /** A database and a journal, and processes that start on them and are made to fail. */
 function createDisk() {
   const files = {};
-  const sqlite = sqliteFile(join(scratchFolder(), 'test.db'));
+  const sqlite = nodeStorage(join(scratchFolder(), 'test.db'));
   let fileNumber = 0;
 
   /** `fault` strikes the process's `step`th call to the database or the recorder. */
@@ -40,22 +41,23 @@ function createDisk() {
       await execAsync('PRAGMA synchronous = OFF');
       connection.execAsync = (sql) =>
         step(sql.trim().split(' ')[0], () => execAsync(sql.replace('FULL', 'OFF')));
-      const { withTransactionAsync, closeAsync, execAsync: exec, ...queries } = connection;
+      const { closeAsync, execAsync: exec, ...queries } = connection;
       const named = (name, call, [sql]) => step(/INTO (\w+)/.exec(sql)?.[1] ?? name, call);
-      return { ...intercept(queries, named), withTransactionAsync, closeAsync, execAsync: exec };
+      return { ...intercept(queries, named), closeAsync, execAsync: exec };
     }
-    const database = createDatabase({ openDatabase });
-    const source = createScrollSource(intercept(createLocalRecorder(clock, files), step));
+    const database = createDatabase({ ...sqlite, openDatabase });
+    const recorder = intercept(createLocalRecorder(clock, files), step);
+    const source = createScrollSource(recorder);
     source.start();
     return {
       database,
-      catchUp: () => catchUp({ source, database, clock }, DEFAULT_SETTINGS),
+      catchUp: () => catchUp({ recorder, source, database, clock, log() {} }, DEFAULT_SETTINGS),
       exit: () => connection?.closeAsync(),
     };
   }
 
   function append(text, newFile) {
-    const key = `journal:${newFile || fileNumber === 0 ? ++fileNumber : fileNumber}`;
+    const key = `journal:${newFile || !files[`journal:${fileNumber}`] ? ++fileNumber : fileNumber}`;
     files[key] = (files[key] ?? '') + text;
   }
 
@@ -82,7 +84,7 @@ const rounds = fc.array(
     newFile: fc.boolean(),
     callers: fc.integer({ min: 1, max: 3 }),
     fault: fc.record({
-      step: fc.noBias(fc.integer({ min: 1, max: 26 })),
+      step: fc.noBias(fc.integer({ min: 1, max: 32 })),
       kind: fc.constantFrom('fail', 'kill'),
       after: fc.boolean(),
     }),
@@ -111,19 +113,17 @@ test('1,000 runs with a failure or kill at any step, and overlapping callers, co
   await fc.assert(property, { seed: 4, numRuns: 1000 });
 
   const writes = ['app', ...TABLES, 'dailyAppTotal', 'dayStat', 'lifetime', 'memo', 'CREATE'];
-  const steps = ['flush', 'readJournal', 'BEGIN', ...writes, 'COMMIT', 'dropJournalBefore'];
+  const steps = ['flush', 'readJournal', 'BEGIN', ...writes, 'COMMIT', 'dropJournalFiles'];
   const faults = ['fail before', 'fail after', 'kill before', 'kill after'];
   const wanted = faults.flatMap((fault) => steps.map((name) => `${fault} ${name}`));
   expect(wanted.filter((each) => !struck.has(each))).toEqual([]);
 });
 
 test('of two connections that read the same records, only one commits them', async () => {
-  const scroll = { type: 'scroll', ts: 1000, offset: 0, packageName: 'a', deltaY: 1000 };
+  const scroll = { type: 'scroll', ts: clock.now(), offset: 0, packageName: 'a', deltaY: 1000 };
   const disk = createDisk();
   const processes = [disk.startProcess(), disk.startProcess()];
-  for (const { database } of processes) {
-    await database.run((db) => db.execAsync('PRAGMA busy_timeout = 0'));
-  }
+  for (const { database } of processes) await database.run(() => {});
   disk.append(journalText([scroll]));
   const results = await Promise.allSettled(processes.map((process) => process.catchUp()));
   await Promise.all(processes.map((process) => process.exit()));

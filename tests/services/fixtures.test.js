@@ -17,6 +17,9 @@ function figure(totals, key) {
 
 describe.each([
   ['cases', [1, 7]],
+  ['life', [1]],
+  ['gaps', [1]],
+  ['real', [1]],
   ['traces', [7]],
 ])('%s', (folder, batches) => {
   const path = (name) => join('tests/fixtures', folder, name);
@@ -26,7 +29,10 @@ describe.each([
     const replay = (batch) => replayTrace(path(file), { ...DEFAULT_SETTINGS, ...settings }, batch);
     const totals = await replay();
     for (const [key, value] of Object.entries(wanted)) {
-      if (key.endsWith('Mm')) {
+      if (Array.isArray(value)) {
+        expect(figure(totals, key)).toBeGreaterThanOrEqual(value[0]);
+        expect(figure(totals, key)).toBeLessThanOrEqual(value[1]);
+      } else if (key.endsWith('Mm')) {
         expect(Math.abs(figure(totals, key) - value)).toBeLessThanOrEqual(value * within + 0.01);
       } else {
         expect(figure(totals, key)).toBe(value);

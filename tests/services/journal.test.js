@@ -71,7 +71,7 @@ test('a line still being written waits for its end', async () => {
   expect(await phone.tracker.skippedLines()).toBe(0);
 });
 
-test('files are deleted once they are stored, all but the newest', async () => {
+test('files are deleted once they are stored, all but the one being written', async () => {
   const phone = await createPhone();
   await phone.scroll(1_000_000);
   expect((await phone.recorder.listJournal()).length).toBeGreaterThan(2);

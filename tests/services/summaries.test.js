@@ -22,13 +22,13 @@ test('scrolling at 23:50 with the app closed is in the 00:00 summary', async () 
   ]);
 });
 
-test('a week unopened gives seven right summaries of each kind, with one wake for each', async () => {
+test('a week unopened gives seven right summaries of each kind, with one start for each', async () => {
   const settings = { ...MIDNIGHT, ...MORNING, roastLevel: 'off' };
   const phone = await createPhone({ settings });
   const metres = [1, 2, 3, 4, 5, 6, 7];
   for (const each of metres) {
     await phone.scroll(each * 1000);
-    await phone.reboot();
+    await phone.restartApp();
     await phone.clock.advance(DAY);
   }
   expect(phone.posted('midnight').map((note) => note.body)).toEqual(
@@ -54,9 +54,16 @@ test("the morning report has yesterday's total and first hour, and the night jus
   expect(phone.notifier.posted).toMatchObject([
     {
       title: 'Morning report for Wednesday 6 January',
-      body: 'You scrolled 30.0 ft. Late that night: 10 in. First hour awake: 20.0 ft.',
+      body: 'You scrolled 30.0 ft. Late on Wednesday night: 10 in. First hour awake: 20.0 ft.',
     },
   ]);
+});
+
+test('turning roasts off takes the roast out of a summary that is showing', async () => {
+  const phone = await createPhone({ settings: MIDNIGHT });
+  await phone.liveDays([12]);
+  await phone.tracker.saveSettings({ roastLevel: 'off' });
+  expect(phone.notifier.showing()).toMatchObject([{ body: 'You scrolled 12.0 m. Top app: Feed.' }]);
 });
 
 test('a day with no data says so', async () => {
@@ -97,8 +104,9 @@ test('midnight fires once a day where the clocks skip it', async () => {
 
 test('after days switched off, only the latest is sent, and it names the right day', async () => {
   const phone = await createPhone({ settings: { ...MIDNIGHT, ...MORNING } });
-  phone.clock.set(Date.parse('2027-01-11T06:00Z'));
+  phone.clock.boot(Date.parse('2027-01-11T06:00Z'));
   await phone.tracker.runInBackground();
+  await phone.clock.advance(5 * MINUTE);
   expect(dates(phone.posted('midnight'))).toEqual(['2027-01-10']);
   expect(dates(phone.posted('morning'))).toEqual(['2027-01-09']);
 });
@@ -155,13 +163,13 @@ describe('with a scroll session open at midnight', () => {
   });
 });
 
-test('a summary that could not be posted is sent by the next wake, once', async () => {
+test('a summary that could not be posted is sent by the next run, once', async () => {
   const phone = await createPhone({ settings: MIDNIGHT });
   const schedule = () => Promise.reject(new Error('no tray'));
-  await phone.reboot({ notifier: { ...phone.notifier, schedule } });
+  await phone.restartApp({ notifier: { ...phone.notifier, schedule } });
   await phone.waitUntil('2027-01-07T00:05Z');
   expect(JSON.parse(phone.recorderFiles.orders).summaryAt).toBe(Date.parse('2027-01-07T00:00Z'));
-  await phone.reboot();
+  await phone.restartApp();
   await Promise.all([
     phone.tracker.runInBackground(),
     phone.tracker.resume(),
@@ -192,11 +200,24 @@ describe('without permission', () => {
     expect((await phone.tracker.settings()).notificationsRefused).toBe(false);
   });
 
-  test('withdrawn later, the toggles go off and the wakes stop', async () => {
+  test('withdrawn later, the toggles go off and only the daily run is left', async () => {
     const phone = await createPhone({ settings: { ...MIDNIGHT, ...MORNING, liveRoasts: true } });
     phone.notifier.setPermission('denied');
     await phone.clock.advance(3 * DAY);
     expect(await phone.tracker.settings()).toMatchObject({ ...OFF, notificationsRefused: true });
-    expect(phone.taskRuns).toBe(1);
+    expect(phone.taskRuns).toBe(3);
+  });
+
+  test('for one channel, only its toggle goes off, and it comes on when allowed', async () => {
+    const phone = await createPhone();
+    phone.notifier.setPermission('granted', ['morning']);
+    expect(await phone.tracker.saveSettings({ ...MIDNIGHT, ...MORNING })).toMatchObject({
+      midnightSummary: true,
+      morningReport: false,
+      blockedNotifications: ['morning'],
+    });
+    phone.notifier.setPermission('granted');
+    await phone.tracker.resume();
+    expect(await phone.tracker.settings()).toMatchObject({ ...MORNING, blockedNotifications: [] });
   });
 });

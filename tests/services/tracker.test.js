@@ -7,7 +7,7 @@ const TODAY = '2027-01-06';
 
 /** Restarts the app with `around(name, call, args)` on every database call. */
 const watchDatabase = (phone, around) =>
-  phone.reboot({ openDatabase: async () => intercept(await phone.openDatabase(), around) });
+  phone.restartApp({ openDatabase: async () => intercept(await phone.openDatabase(), around) });
 
 async function count(phone, table) {
   const db = await phone.openDatabase();
@@ -44,7 +44,7 @@ describe('the tick', () => {
     const phone = await createPhone();
     let diskFull = true;
     await watchDatabase(phone, (name, call) =>
-      diskFull && name === 'runAsync' ? Promise.reject(new Error('disk is full')) : call(),
+      diskFull && name === 'runAsync' ? Promise.reject(new Error('I/O error')) : call(),
     );
     await phone.scroll(100);
     const problems = [];
@@ -115,7 +115,7 @@ describe('a changed setting applies from that moment', () => {
       if (part === 'recorder') await call();
       throw new Error('disk is full');
     });
-    await phone.reboot({ [part]: failing });
+    await phone.restartApp({ [part]: failing });
     await expect(phone.tracker.saveSettings({ excludedPackages: [] })).rejects.toThrow('full');
     expect((await phone.tracker.settings()).excludedPackages).toEqual([FEED]);
     await phone.scroll(100);
@@ -141,12 +141,22 @@ describe('apps', () => {
     expect(days.map((day) => day.distanceMm)).toEqual([0, 0, 300]);
   });
 
+  test('that share a label are marked, so that they can be told apart', async () => {
+    const phone = await createPhone();
+    phone.recorder.install({ packageName: 'org.other.notes', label: 'Notes' });
+    expect((await phone.tracker.knownApps()).map((app) => app.sharesLabel)).toEqual([
+      false,
+      true,
+      true,
+    ]);
+  });
+
   test('keep their label after they are uninstalled', async () => {
     const phone = await createPhone({ settings: { excludedPackages: ['org.gone'] } });
     await phone.scroll(10);
     await phone.tracker.tick();
     const uninstalled = { appLabels: async () => ({}), installedApps: async () => [] };
-    await phone.reboot({ recorder: { ...phone.recorder, ...uninstalled } });
+    await phone.restartApp({ recorder: { ...phone.recorder, ...uninstalled } });
     await phone.scroll(10);
     await phone.tracker.tick();
     expect((await phone.tracker.knownApps()).map((app) => app.appLabel)).toEqual([
@@ -210,7 +220,8 @@ test('a ScrollSource delivers measured events between start and stop', async () 
   const events = [];
   source.onEvent((event) => events.push(event));
   await phone.scroll(25);
-  expect(await source.read()).toBeNull();
+  await source.read();
+  expect(events).toEqual([]);
 
   source.start();
   const { checkpoint } = await source.read();
@@ -218,7 +229,7 @@ test('a ScrollSource delivers measured events between start and stop', async () 
   expect(events.at(-1).distanceMm).toBeCloseTo(25);
   source.stop();
   await phone.scroll(25);
-  expect(await source.read(checkpoint)).toBeNull();
+  expect((await source.read(checkpoint)).checkpoint).toBeUndefined();
 
   expect(await source.isEnabled()).toBe(true);
   phone.recorder.setService('stalled');

@@ -1,3 +1,6 @@
+/** The same on every load of the page, so that a reload is not a restart of the phone. */
+const BOOT_TS = 0;
+
 /**
  * A clock that can be moved, for the browser and for tests. `realNow` is the time that passes by
  * itself: give a constant to have it stand still.
@@ -5,14 +8,18 @@
 export function createLocalClock({
   realNow = Date.now,
   utcOffsetMinutes = (ts) => 0 - new Date(ts).getTimezoneOffset(),
+  uses24Hours = () => true,
 } = {}) {
   const timers = new Set();
   let skew = 0;
   const now = () => realNow() + skew;
+  let bootTs = BOOT_TS;
 
   return {
     now,
+    uptime: () => now() - bootTs,
     utcOffsetMinutes,
+    uses24Hours,
     /** Runs `work` when `advance` reaches `time`. Returns a function that cancels it. */
     at(time, work) {
       const timer = { time, work };
@@ -31,9 +38,15 @@ export function createLocalClock({
       }
       skew += Math.max(0, end - now());
     },
-    /** Sets the time without running timers, as when the phone was off or its clock was changed. */
+    /** Changes the time, as the user or the network might. No timer runs. */
     set(ts) {
+      bootTs += ts - now();
       skew = ts - realNow();
+    },
+    /** Has the phone start again at `ts`. No timer runs. */
+    boot(ts) {
+      skew = ts - realNow();
+      bootTs = ts;
     },
   };
 }

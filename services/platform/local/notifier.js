@@ -6,6 +6,8 @@ export function createLocalNotifier(clock) {
   const posted = [];
   let showing = [];
   let permission = 'granted';
+  let blockedChannels = [];
+  const isEnabled = (id) => permission === 'granted' && !blockedChannels.includes(id);
 
   function replace(id, ...notifications) {
     showing = [...notifications, ...showing.filter((shown) => shown.id !== id)];
@@ -13,15 +15,16 @@ export function createLocalNotifier(clock) {
   }
 
   const tray = {
-    notificationsEnabled: async () => permission === 'granted',
+    notificationsEnabled: async (id) => isEnabled(id),
     async postNotification(notification) {
       const { id, onlyIfShowing } = notification;
-      if (permission !== 'granted') return;
+      if (!isEnabled(id)) return;
       if (onlyIfShowing && !showing.some((shown) => shown.id === id)) return;
       posted.push({ ...notification, ts: clock.now() });
       replace(id, posted.at(-1));
     },
     cancelNotification: async (id) => replace(id),
+    cancelAllNotifications: async () => showing.forEach(({ id }) => replace(id)),
   };
 
   return {
@@ -29,8 +32,11 @@ export function createLocalNotifier(clock) {
     /** Every notification ever shown, corrections included. */
     posted,
     showing: () => showing,
-    setPermission(next) {
+    /** For what the native module posts by itself. */
+    post: tray.postNotification,
+    setPermission(next, channels = []) {
       permission = next;
+      blockedChannels = channels;
     },
     subscribe(listener) {
       listeners.add(listener);

@@ -1,16 +1,17 @@
-import { createLocalJournal } from './journal.js';
 import { OWN_PACKAGE } from '../../recording/ownPackage.js';
+import { createLocalJournal } from './journal.js';
+import { spend } from './scrollBudget.js';
 
 /** At 254 dpi, ten pixels are one millimetre. */
-const DISPLAY = { xdpi: 254, ydpi: 254, densityDpi: 280, width: 1000, height: 2000 };
+const DISPLAY = { xdpi: 254, ydpi: 254, densityDpi: 280, width: 1000, height: 2000, pxPerDp: 1.75 };
 
 /**
  * Stands in for the native module in the browser and in tests. Whatever it is given to `record`
  * goes through the same journal reading and measuring as on a phone. `storage` holds, as strings,
- * what the phone keeps in files.
+ * what the phone keeps in files. It never retries a task: tests/jvm runs the real scheduler.
  */
 export function createLocalRecorder(clock, storage = {}) {
-  const { append, ...journal } = createLocalJournal(storage, clock);
+  const { append, ...journal } = createLocalJournal(storage);
   const apps = new Map();
   const settingsListeners = new Set();
   let config = JSON.parse(storage.orders ?? '{ "excludedPackages": [] }');
@@ -19,30 +20,34 @@ export function createLocalRecorder(clock, storage = {}) {
   let cancelAlarm;
 
   const service = () => storage.service ?? 'off';
+  const exitTs = () => (storage.exitTs ? Number(storage.exitTs) : null);
   const openSettings = async (page) => settingsListeners.forEach((listener) => listener(page));
 
-  /** Resolves once any wake that the record caused is over. */
+  /** Resolves once any task that the record started is over. */
   async function record({ ts = clock.now(), ...fields }) {
     const { type, packageName } = fields;
     if (service() !== 'running') return;
     if (packageName === OWN_PACKAGE || config.excludedPackages.includes(packageName)) return;
-    append({ ts, ...fields }, { utcOffsetMinutes: clock.utcOffsetMinutes(ts), ...display });
+    const { pxPerDp: _pxPerDp, ...panel } = display;
+    append({ ts, ...fields }, { utcOffsetMinutes: clock.utcOffsetMinutes(ts), ...panel });
 
-    if (type === 'scroll' && ts >= (config.scrollWakeAfter ?? Infinity)) {
-      config.scrollWakeAfter = null;
+    if (type !== 'scroll') return;
+    const isSpent = !config.scrollBudget || spend(config.scrollBudget, { ts, ...fields });
+    if (isSpent && ts > (config.scrollTaskAfter ?? Infinity)) {
+      config.scrollTaskAfter = null;
       await runTask();
     }
   }
 
   return {
     ...journal,
-    status: async () => ({ service: service(), paused: false }),
+    status: async () => ({ service: service(), paused: false, exitTs: exitTs() }),
+    display: async () => display,
     async configure(next) {
       storage.orders = JSON.stringify(next);
-      config = { ...next };
+      config = JSON.parse(storage.orders);
       cancelAlarm?.();
-      const time = Math.min(next.summaryAt ?? Infinity, next.recheckAt ?? Infinity);
-      cancelAlarm = clock.at(time, () => runTask());
+      cancelAlarm = clock.at(Math.min(next.summaryAt ?? Infinity, next.recheckAt), () => runTask());
     },
     appLabels: async (names) =>
       Object.fromEntries(
@@ -56,10 +61,16 @@ export function createLocalRecorder(clock, storage = {}) {
 
     // The rest plays the phone's part.
     record,
-    setService(next) {
-      const starting = next === 'running' && service() !== 'running';
+    /** 'off' is the user's switch, and 'stalled' a killed process. */
+    setService(next, { screenOn = true } = {}) {
+      const wasRunning = service() === 'running';
+      if (next === 'off') record({ type: 'stop', reason: 'off' });
+      if (next === 'stalled' && wasRunning) storage.exitTs = String(clock.now());
       storage.service = next;
-      if (starting) record({ type: 'start', screenOn: true });
+      if (next === 'running' && !wasRunning) {
+        record({ type: 'start', screenOn, bootTs: clock.now() - clock.uptime(), exitTs: exitTs() });
+        delete storage.exitTs;
+      }
     },
     setDisplay(next) {
       display = next;

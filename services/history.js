@@ -1,0 +1,74 @@
+import { progress } from '../storage/progress.js';
+import * as reports from '../storage/reports.js';
+import { nightCoverage, sinceLastRecord } from '../tracking/coverage.js';
+import { lateNightWindow } from '../tracking/nights.js';
+import { USUAL_DAYS, usualDayMm } from '../tracking/trends.js';
+import { dateAt, shiftDate, wallTimeOn } from '../utils/dates.js';
+import { logFailure } from './failures.js';
+
+/** The recorder's status. Its `service` is 'unknown' if it could not be asked. */
+export async function readRecorderStatus({ recorder, log }) {
+  try {
+    return await recorder.status();
+  } catch (error) {
+    logFailure(log, 'status', error);
+    return { service: 'unknown', paused: false, exitTs: null };
+  }
+}
+
+/** The totals as they stand at this moment, with any outage that is still going. */
+export async function openHistory(db, deps, status) {
+  const { clock, settingsStore } = deps;
+  const lateNight = lateNightWindow(await settingsStore.read());
+  const { service, paused, exitTs } = status ?? (await readRecorderStatus(deps));
+  const now = clock.now();
+  const wall = wallTimeOn(clock, now);
+  const today = dateAt(wall);
+  const isRecording = service !== 'off' && service !== 'stalled' && !paused;
+  const { rollup } = await progress.read(db);
+  const bootTs = now - clock.uptime();
+  const unstored = sinceLastRecord(rollup, lateNight, {
+    ts: now,
+    wall,
+    isRecording,
+    bootTs,
+    exitTs,
+  });
+  const days = (from, to) => reports.readDays(db, from, to, unstored);
+
+  return {
+    now,
+    wall,
+    today,
+    isRecording,
+    sitting: rollup?.sitting ?? null,
+    openSession: rollup?.sessions?.open ?? null,
+    days,
+
+    async nights(from, to) {
+      const around = await days(from, shiftDate(to, 2));
+      return around.slice(0, -2).map((night, index) => {
+        const { date, lateNightMm } = night;
+        const begun = lateNight.dayOffsets
+          .map((by) => around[index + by])
+          .filter((day) => day.date <= today);
+        return { date, lateNightMm, coverage: nightCoverage(night, begun, lateNight) };
+      });
+    },
+
+    /** One day, its apps, and what it is judged against. */
+    async dayInContext(date) {
+      const lastFinished = date < today ? date : shiftDate(date, -1);
+      const recent = await days(shiftDate(lastFinished, 1 - USUAL_DAYS), date);
+      const finished = recent.slice(0, USUAL_DAYS);
+      const apps = await reports.readApps(db, date, date);
+      return {
+        day: recent.at(-1),
+        apps,
+        recent,
+        usualMm: usualDayMm(finished),
+        recordMm: await reports.readRecordMm(db, date),
+      };
+    },
+  };
+}

@@ -1,0 +1,15 @@
+/* The browser's download and upload, in place of Android's picker. */
+
+export async function saveFile({ name, text }) {
+  const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+  return true;
+}
+
+export const pickFile = () =>
+  new Promise((resolve) => {
+    const input = Object.assign(document.createElement('input'), { type: 'file' });
+    input.onchange = input.oncancel = () => resolve(input.files[0] ?? null);
+    input.click();
+  });
