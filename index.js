@@ -1,6 +1,9 @@
-import './global.css';
 import './services/tasks';
-import { registerRootComponent } from 'expo';
-import { Root } from './app/Root';
+import { AppRegistry } from 'react-native';
 
-registerRootComponent(Root);
+// Only an Activity asks for this. A background start must not load the screens, because the
+// animation library would then wake the phone on every frame for as long as the process lives.
+AppRegistry.registerComponent('main', () => {
+  require('./global.css');
+  return require('./app/App.jsx').App;
+});

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from '../components/layout/Toasts.jsx';
@@ -10,6 +10,8 @@ import { Navigation } from './Navigation.jsx';
 
 export function App({ navigationRef }) {
   const [queryClient] = useState(createQueryClient);
+  // The runtime outlives the Activity, and must not hold on to its figures and timers.
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>

@@ -1,18 +1,13 @@
 import { focusManager, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { tracker } from '../services/sharedTracker.js';
 import { FIGURES } from './useFigures.js';
 import { useOnReturn } from './useOnReturn.js';
+import { useResume } from './useResume.js';
 import { settingsQuery } from './useSettings.js';
-import { statusQuery } from './useStatus.js';
+import { statusQuery, TICK_MS } from './useStatus.js';
 
-const TICK_MS = 5000;
-
-async function resume(client) {
-  await tracker.resume();
-  await client.invalidateQueries();
-}
+const followFocus = (state) => focusManager.setFocused(state !== 'background');
 
 /**
  * Keeps every screen current while the app is in front. A tick that finds nothing new returns an
@@ -20,6 +15,7 @@ async function resume(client) {
  */
 export function useLiveData() {
   const client = useQueryClient();
+  const resume = useResume();
   const ticks = useQuery({ ...statusQuery, refetchInterval: TICK_MS });
   const settings = useQuery(settingsQuery);
   const status = ticks.data;
@@ -29,18 +25,18 @@ export function useLiveData() {
   }, [client, status]);
 
   useEffect(() => {
-    resume(client);
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    resume();
+    // The focus outlives an Activity, and the next one becomes active before this can listen.
+    followFocus(AppState.currentState);
+    const subscription = AppState.addEventListener('change', followFocus);
     return () => subscription.remove();
-  }, [client]);
+  }, [resume]);
 
-  useOnReturn(() => resume(client));
+  useOnReturn(resume);
 
   return {
     isReady: Boolean(status && settings.data),
     isError: ticks.isError || settings.isError,
-    retry: () => resume(client),
+    retry: resume,
   };
 }

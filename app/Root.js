@@ -1,1 +1,0 @@
-export { App as Root } from './App.jsx';

@@ -1,1 +1,0 @@
-export { Root } from '../preview/Root.jsx';

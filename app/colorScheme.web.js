@@ -1,0 +1,2 @@
+/** A browser reports every change by itself. */
+export function refreshColorScheme() {}

@@ -1,0 +1,6 @@
+import './global.css';
+import './services/tasks';
+import { registerRootComponent } from 'expo';
+import { Root } from './preview/Root.jsx';
+
+registerRootComponent(Root);
