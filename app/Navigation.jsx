@@ -1,10 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useMotion } from '../hooks/useMotion.js';
 import { usePalette } from '../hooks/usePalette.js';
 import { useSettings } from '../hooks/useSettings.js';
 import { linking } from './linking.js';
-import { sceneLayout } from './Scene.jsx';
+import { stackLayout } from './Scene.jsx';
 import { AppScreen } from './screens/AppScreen.jsx';
 import { DayScreen } from './screens/DayScreen.jsx';
 import { LateNightScreen } from './screens/LateNightScreen.jsx';
@@ -15,6 +15,7 @@ import { TypingScreen } from './screens/TypingScreen.jsx';
 import { WelcomeScreen } from './screens/WelcomeScreen.jsx';
 import { DeleteDataSheet } from './sheets/DeleteDataSheet.jsx';
 import { ExcludedAppsSheet } from './sheets/ExcludedAppsSheet.jsx';
+import { RestoreSheet } from './sheets/RestoreSheet.jsx';
 import { Tabs } from './Tabs.jsx';
 import { arcHeader, headerOptions, navigationTheme } from './theme.js';
 
@@ -29,7 +30,7 @@ const SHEET = {
 export function Navigation({ ref }) {
   const palette = usePalette();
   const { welcomed } = useSettings();
-  const isStill = useReducedMotion();
+  const isStill = useMotion().isReduced;
   return (
     <NavigationContainer
       ref={ref}
@@ -38,7 +39,7 @@ export function Navigation({ ref }) {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenLayout={sceneLayout}
+        screenLayout={stackLayout}
         initialRouteName={welcomed ? 'Tabs' : 'Welcome'}
         screenOptions={{ ...headerOptions, animation: isStill ? 'none' : 'default' }}
       >
@@ -70,6 +71,7 @@ export function Navigation({ ref }) {
         <Stack.Group screenOptions={{ ...SHEET, animation: isStill ? 'none' : 'fade' }}>
           <Stack.Screen name="ExcludedApps" component={ExcludedAppsSheet} />
           <Stack.Screen name="DeleteData" component={DeleteDataSheet} />
+          <Stack.Screen name="Restore" component={RestoreSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,10 +1,7 @@
 import { tracker } from '../services/sharedTracker.js';
-import { shiftDate } from '../utils/dates.js';
-import { useFigures } from './useFigures.js';
+import { useDateRange } from './useDateRange.js';
 
-export function useAppDays(packageName, end, count) {
-  const start = shiftDate(end, 1 - count);
-  return useFigures(['app-days', packageName, start, end], () =>
-    tracker.appDays(packageName, start, end),
-  );
-}
+export const useAppDays = (packageName, start, end) =>
+  useDateRange(['app-days', packageName], start, end, async () => ({
+    rows: await tracker.appDays(packageName, start, end),
+  }));

@@ -1,6 +1,9 @@
 import { tracker } from '../services/sharedTracker.js';
-import { useFigures } from './useFigures.js';
+import { useDateRange } from './useDateRange.js';
 
-export function useApps(start, end) {
-  return useFigures(['apps', start, end], () => tracker.apps(start, end));
-}
+/** The ranking of `apps`, and the days that it covers. */
+export const useApps = (start, end) =>
+  useDateRange(['apps'], start, end, async () => ({
+    rows: await tracker.days(start, end),
+    apps: await tracker.apps(start, end),
+  }));

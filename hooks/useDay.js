@@ -3,16 +3,17 @@ import { shiftDate } from '../utils/dates.js';
 import { useFigures } from './useFigures.js';
 import { useStatus } from './useStatus.js';
 
-/** Today goes with the latest night begun; a past day with the night that ended on its morning. */
+/** A day with the nights on either side of it, as far as they have begun. */
 export function useDay(date) {
-  const status = useStatus();
-  const nightDate = date === status.today ? status.night : shiftDate(date, -1);
-  return useFigures(['day', date, nightDate], async () => {
-    const [[day], [night], apps] = await Promise.all([
+  const { night } = useStatus();
+  const last = date < night ? date : night;
+  const first = shiftDate(date, -1) < last ? shiftDate(date, -1) : last;
+  return useFigures(['day', date, last], async () => {
+    const [[day], nights, apps] = await Promise.all([
       tracker.days(date, date),
-      tracker.days(nightDate, nightDate),
+      tracker.nights(first, last),
       tracker.apps(date, date),
     ]);
-    return { day, night, apps };
+    return { day, nights, apps };
   });
 }

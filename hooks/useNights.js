@@ -1,14 +1,11 @@
 import { tracker } from '../services/sharedTracker.js';
-import { shiftDate } from '../utils/dates.js';
-import { useFigures } from './useFigures.js';
+import { useDateRange } from './useDateRange.js';
 
-export function useNights(end, count) {
-  const start = shiftDate(end, 1 - count);
-  return useFigures(['nights', start, end], async () => {
-    const [nights, apps] = await Promise.all([
-      tracker.days(start, end),
-      tracker.nightApps(start, end),
-    ]);
-    return { nights, apps };
-  });
-}
+export const useNights = (start, end) =>
+  useDateRange(['nights'], start, end, async () => ({
+    // Tracking can begin in the small hours, which belong to the night of the date before.
+    rows: (await tracker.nights(start, end)).map((row) =>
+      row.lateNightMm > 0 ? { ...row, isBlank: false } : row,
+    ),
+    apps: await tracker.nightApps(start, end),
+  }));

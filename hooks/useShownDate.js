@@ -1,8 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
-
-const isDate = (text) => /^2\d{3}-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
+import { isDate } from '../utils/dates.js';
 
 /** The route's `date`, or `latest` without one. Any app can send a link, so it is checked. */
 export function useShownDate(latest) {

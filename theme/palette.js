@@ -5,6 +5,7 @@ const constant = {
   fill: '#477F3C',
   danger: '#7F1D1D',
   onDanger: '#FEE2E2',
+  partial: '#C2900F',
   grip: '#B1B1B1',
 };
 

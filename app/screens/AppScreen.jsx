@@ -1,16 +1,19 @@
 import { View } from 'react-native';
 import { AppIcon } from '../../components/apps/AppIcon.jsx';
-import { AppText } from '../../components/ui/AppText.jsx';
 import { DistanceCard } from '../../components/charts/DistanceCard.jsx';
 import { DayRow } from '../../components/day/DayRow.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { AppText } from '../../components/ui/AppText.jsx';
 import { EmptyState } from '../../components/ui/EmptyState.jsx';
 import { Loaded } from '../../components/ui/Loaded.jsx';
-import { Page } from '../../components/layout/Page.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { useAppDays } from '../../hooks/useAppDays.js';
 import { useFormats } from '../../hooks/useFormats.js';
+import { useSettings } from '../../hooks/useSettings.js';
 import { useShownDate } from '../../hooks/useShownDate.js';
 import { useStatus } from '../../hooks/useStatus.js';
+import { lateNightWindow } from '../../tracking/nights.js';
+import { shiftDate } from '../../utils/dates.js';
 import { formatDuration } from '../../utils/duration.js';
 import { spanLabel } from '../../utils/labels.js';
 import { totalOf } from '../../utils/totals.js';
@@ -21,7 +24,10 @@ export function AppScreen({ route: { params: app } }) {
   const { today } = useStatus();
   const formats = useFormats();
   const end = useShownDate(today);
-  const query = useAppDays(app.packageName, end, DAYS);
+  // Nights that run over midnight fall on one date more than their number.
+  const extraDays = lateNightWindow(useSettings()).dayOffsets.length - 1;
+  const count = DAYS + (app.isAtNight ? extraDays : 0);
+  const query = useAppDays(app.packageName, shiftDate(end, 1 - count), end);
 
   function noteOn(days) {
     const time = `${formatDuration(totalOf(days, 'scrollSeconds'))} of scrolling`;
@@ -43,22 +49,27 @@ export function AppScreen({ route: { params: app } }) {
           {app.appLabel}
         </AppText>
       </View>
+      {app.isAtNight && (
+        <AppText variant="small" tone="muted">
+          These are all-day figures, not only those at night.
+        </AppText>
+      )}
       <Loaded query={query}>
-        {(days) =>
+        {({ all: days, listed }) =>
           totalOf(days, 'distanceMm') === 0 ? (
-            <EmptyState icon="bar-chart-2" text={`No scrolling here in these ${DAYS} days.`} />
+            <EmptyState icon="bar-chart-2" text={`No scrolling here in these ${count} days.`} />
           ) : (
             <>
               <DistanceCard
-                title={spanLabel(`${DAYS} days`, end, today)}
+                title={spanLabel(`${count} days`, end, today)}
                 note={noteOn(days)}
                 chartLabel="distance per day in this app"
                 days={days}
                 field="distanceMm"
               />
               <Section title="Day by day">
-                {[...days].reverse().map(({ date, distanceMm }) => (
-                  <DayRow key={date} date={date} value={formats.distance(distanceMm)} />
+                {listed.map((day) => (
+                  <DayRow key={day.date} day={day} value={formats.distance(day.distanceMm)} />
                 ))}
               </Section>
             </>

@@ -1,15 +1,18 @@
 import { AppRow } from '../../components/apps/AppRow.jsx';
 import { DistanceCard } from '../../components/charts/DistanceCard.jsx';
+import { TrackedRow } from '../../components/day/TrackedRow.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { LateWindowSection } from '../../components/settings/LateWindowSection.jsx';
 import { EmptyState } from '../../components/ui/EmptyState.jsx';
 import { Loaded } from '../../components/ui/Loaded.jsx';
-import { Page } from '../../components/layout/Page.jsx';
-import { Row } from '../../components/ui/Row.jsx';
 import { Section } from '../../components/ui/Section.jsx';
-import { LateWindowSection } from '../../components/settings/LateWindowSection.jsx';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useNights } from '../../hooks/useNights.js';
+import { useSettings } from '../../hooks/useSettings.js';
 import { useShownDate } from '../../hooks/useShownDate.js';
 import { useStatus } from '../../hooks/useStatus.js';
+import { lateNightWindow } from '../../tracking/nights.js';
+import { shiftDate } from '../../utils/dates.js';
 import { nightLabel, shortDate, spanLabel } from '../../utils/labels.js';
 
 const NIGHTS = 14;
@@ -19,15 +22,19 @@ export function LateNightScreen() {
   const { night } = useStatus();
   const formats = useFormats();
   const end = useShownDate(night);
-  const query = useNights(end, NIGHTS);
+  const query = useNights(shiftDate(end, 1 - NIGHTS), end);
+  const lastDate = shiftDate(end, lateNightWindow(useSettings()).dayOffsets.at(-1));
 
   return (
     <Page>
       <Loaded query={query}>
-        {({ nights, apps }) =>
+        {({ all: nights, listed, apps }) =>
           apps.length === 0 ? (
             <>
-              <EmptyState icon="moon" text={`No late-night scrolling in these ${NIGHTS} nights.`} />
+              <EmptyState
+                icon="moon"
+                text={`No late-night scrolling was recorded in these ${NIGHTS} nights.`}
+              />
               <LateWindowSection />
             </>
           ) : (
@@ -42,15 +49,16 @@ export function LateNightScreen() {
               <LateWindowSection />
               <Section title="Top apps at night">
                 {apps.slice(0, TOP_APPS).map((app) => (
-                  <AppRow key={app.packageName} app={app} date={end === night ? undefined : end} />
+                  <AppRow key={app.packageName} app={app} date={lastDate} isAtNight />
                 ))}
               </Section>
               <Section title="Night by night">
-                {[...nights].reverse().map(({ date, lateNightMm }) => (
-                  <Row
+                {listed.map(({ date, lateNightMm, coverage }) => (
+                  <TrackedRow
                     key={date}
                     title={nightLabel(date)}
-                    detail={shortDate(date)}
+                    caption={shortDate(date)}
+                    coverage={coverage}
                     value={formats.distance(lateNightMm)}
                   />
                 ))}

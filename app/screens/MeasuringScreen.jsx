@@ -1,14 +1,20 @@
 import { Page } from '../../components/layout/Page.jsx';
+import { CardCheck } from '../../components/measuring/CardCheck.jsx';
 import { InfoCard } from '../../components/ui/InfoCard.jsx';
+import { Loaded } from '../../components/ui/Loaded.jsx';
+import { useDisplay } from '../../hooks/useCalibration.js';
+import { BURST_GAP_MS, SESSION_GAP_MS } from '../../tracking/rollup/spans.js';
 
 export function MeasuringScreen() {
+  const display = useDisplay();
   return (
     <Page>
       <InfoCard
         icon="move"
         title="How far the content moved"
-        text="Not how far your thumb did. A fling counts until it stops, and so does scrolling that an app does by itself. Pixels become distance through your screen’s real density."
+        text="Not how far your thumb did. A fling counts until it stops. Banners, tickers, sliders and anything that moves with the screen off are left out, but an app that scrolls itself down the page looks like you."
       />
+      <Loaded query={display}>{(data) => <CardCheck display={data} />}</Loaded>
       <InfoCard
         icon="target"
         title="Some figures are estimated"
@@ -17,12 +23,12 @@ export function MeasuringScreen() {
       <InfoCard
         icon="slash"
         title="Some apps report nothing"
-        text="YouTube, games and maps do not tell Android how far they scroll, so they cannot be measured. Nothing is made up for them, or for the time that tracking was off."
+        text="YouTube’s feed and Shorts, games, maps and screens that an app marks as sensitive do not say how far they scroll. Nothing is made up for them, or for the time that tracking was off."
       />
       <InfoCard
         icon="clock"
         title="Time is counted in stretches"
-        text="Scrolling time runs until you pause for 10 seconds, and typing time until you pause for 3. Only the moments are kept, never the words."
+        text={`Scrolling time runs until you pause for ${SESSION_GAP_MS / 1000} seconds, and typing time until you pause for ${BURST_GAP_MS / 1000}. Only the moments are kept, never the words.`}
       />
     </Page>
   );

@@ -1,14 +1,17 @@
-import { AppText } from '../../components/ui/AppText.jsx';
 import { DistanceCard } from '../../components/charts/DistanceCard.jsx';
 import { DayRow } from '../../components/day/DayRow.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { AppText } from '../../components/ui/AppText.jsx';
 import { EmptyState } from '../../components/ui/EmptyState.jsx';
 import { Loaded } from '../../components/ui/Loaded.jsx';
-import { Page } from '../../components/layout/Page.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { useDays } from '../../hooks/useDays.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useShownDate } from '../../hooks/useShownDate.js';
 import { useStatus } from '../../hooks/useStatus.js';
+import { EARLIEST_WAKE, LATEST_WAKE, SLEEP_HOURS } from '../../tracking/rollup/wake.js';
+import { fullyTracked } from '../../tracking/trends.js';
+import { shiftDate } from '../../utils/dates.js';
 import { spanLabel } from '../../utils/labels.js';
 import { averageOf } from '../../utils/totals.js';
 
@@ -18,13 +21,14 @@ export function MorningScreen() {
   const { today } = useStatus();
   const formats = useFormats();
   const end = useShownDate(today);
-  const query = useDays(end, DAYS);
+  const query = useDays(shiftDate(end, 1 - DAYS), end);
 
   return (
     <Page>
       <Loaded query={query}>
-        {({ days, tracked }) => {
+        {({ all: days, listed }) => {
           const mornings = days.filter((day) => day.wakeTime);
+          const averaged = fullyTracked(mornings);
           return (
             <>
               {mornings.length === 0 ? (
@@ -32,7 +36,10 @@ export function MorningScreen() {
               ) : (
                 <DistanceCard
                   title={spanLabel(`${DAYS} mornings`, end, today)}
-                  note={`${formats.distance(averageOf(mornings, 'firstHourMm'))} in an average first hour`}
+                  note={
+                    averaged.length > 0 &&
+                    `${formats.distance(averageOf(averaged, 'firstHourMm'))} in an average first hour`
+                  }
                   chartLabel="distance in the first hour awake"
                   days={days}
                   field="firstHourMm"
@@ -43,14 +50,14 @@ export function MorningScreen() {
                 tone="muted"
                 className={mornings.length ? '' : 'text-center'}
               >
-                {`You count as awake when you first use the phone between ${formats.time('04:00')} and ${formats.time('13:00')}, after 3 hours without it.`}
+                {`You count as awake when you first use the phone between ${formats.time(EARLIEST_WAKE)} and ${formats.time(LATEST_WAKE)}, after ${SLEEP_HOURS} hours without it.`}
               </AppText>
-              {tracked.length > 0 && (
+              {listed.length > 0 && (
                 <Section title="First hour, day by day">
-                  {tracked.map(({ date, wakeTime, firstHourMm }) => (
+                  {listed.map(({ wakeTime, firstHourMm, ...day }) => (
                     <DayRow
-                      key={date}
-                      date={date}
+                      key={day.date}
+                      day={day}
                       detail={wakeTime ? `Up at ${formats.time(wakeTime)}` : 'No wake-up detected'}
                       value={wakeTime ? formats.distance(firstHourMm) : '—'}
                     />

@@ -1,34 +1,35 @@
 import { View } from 'react-native';
-import { Arc } from '../../components/layout/Arc.jsx';
-import { Button } from '../../components/ui/Button.jsx';
 import { AllTime } from '../../components/day/AllTime.jsx';
 import { HabitCards } from '../../components/day/HabitCards.jsx';
 import { HomeApps } from '../../components/day/HomeApps.jsx';
 import { LiveRoastOffer } from '../../components/day/LiveRoastOffer.jsx';
 import { Odometer } from '../../components/day/Odometer.jsx';
+import { Perspective } from '../../components/day/Perspective.jsx';
 import { RoastLine } from '../../components/day/RoastLine.jsx';
-import { Loaded } from '../../components/ui/Loaded.jsx';
+import { Arc } from '../../components/layout/Arc.jsx';
 import { Page } from '../../components/layout/Page.jsx';
-import { useDay } from '../../hooks/useDay.js';
-import { useStatus } from '../../hooks/useStatus.js';
+import { Button } from '../../components/ui/Button.jsx';
+import { Loaded } from '../../components/ui/Loaded.jsx';
+import { useToday } from '../../hooks/useToday.js';
 
 export function TodayScreen({ navigation }) {
-  const query = useDay(useStatus().today);
-  const day = query.isError ? undefined : query.data?.day;
+  const query = useToday();
+  const today = query.isError ? undefined : query.data;
   return (
     <Page onHome>
       <Arc>
         <View className="items-center">
-          {day && <Odometer mm={day.totalMm} />}
+          {today && <Odometer mm={today.day.totalMm} />}
+          {today && <Perspective day={today.day} usualMm={today.usualMm} />}
           <AllTime />
         </View>
-        {day && <RoastLine mm={day.totalMm} />}
+        {today && <RoastLine mm={today.day.totalMm} roast={today.roast} />}
       </Arc>
       <Loaded query={query} onHome>
-        {({ night, apps }) => (
+        {({ day, nights, apps, roast }) => (
           <>
-            <LiveRoastOffer />
-            <HabitCards day={day} night={night} />
+            <LiveRoastOffer hasSeenRoast={roast !== null} />
+            <HabitCards day={day} nights={nights} />
             <HomeApps title="Top apps" apps={apps.slice(0, 3)}>
               <Button
                 kind="homeQuiet"

@@ -1,18 +1,19 @@
-import { AppText } from '../../components/ui/AppText.jsx';
-import { Card } from '../../components/ui/Card.jsx';
 import { DayChart } from '../../components/charts/DayChart.jsx';
 import { SplitBar } from '../../components/charts/SplitBar.jsx';
 import { DayRow } from '../../components/day/DayRow.jsx';
+import { Page } from '../../components/layout/Page.jsx';
+import { AppText } from '../../components/ui/AppText.jsx';
+import { Card } from '../../components/ui/Card.jsx';
 import { EmptyState } from '../../components/ui/EmptyState.jsx';
 import { Loaded } from '../../components/ui/Loaded.jsx';
-import { Page } from '../../components/layout/Page.jsx';
 import { Section } from '../../components/ui/Section.jsx';
 import { useDays } from '../../hooks/useDays.js';
 import { useShownDate } from '../../hooks/useShownDate.js';
 import { useStatus } from '../../hooks/useStatus.js';
 import { durationAxis } from '../../utils/axis.js';
+import { shiftDate } from '../../utils/dates.js';
 import { formatDuration } from '../../utils/duration.js';
-import { dayLabel, spanLabel } from '../../utils/labels.js';
+import { COVERAGE_LABELS, dayLabel, joinLabels, nextStep, spanLabel } from '../../utils/labels.js';
 import { totalOf } from '../../utils/totals.js';
 
 const DAYS = 14;
@@ -25,24 +26,24 @@ const comparison = (days) =>
   `${formatDuration(totalOf(days, 'typingSeconds'))} typing · ${formatDuration(totalOf(days, 'scrollSeconds'))} scrolling`;
 
 export function TypingScreen() {
-  const { today } = useStatus();
+  const status = useStatus();
+  const { today } = status;
   const end = useShownDate(today);
-  const query = useDays(end, DAYS);
+  const query = useDays(shiftDate(end, 1 - DAYS), end);
 
   return (
     <Page>
       <Loaded query={query}>
-        {({ days, tracked }) =>
+        {({ all: days, listed }) =>
           SERIES.every(({ field }) => totalOf(days, field) === 0) ? (
-            <EmptyState
-              icon="edit-3"
-              text="Nothing to compare yet. Type or scroll in another app."
-            />
+            <EmptyState icon="edit-3" text={`Nothing to compare yet. ${nextStep(status)}`} />
           ) : (
             <>
               <Card>
-                <AppText variant="label">{dayLabel(end, today)}</AppText>
-                <SplitBar day={days.at(-1)} />
+                <AppText variant="label">
+                  {joinLabels(dayLabel(end, today), COVERAGE_LABELS[days.at(-1).coverage])}
+                </AppText>
+                {days.at(-1).coverage !== 'none' && <SplitBar day={days.at(-1)} />}
               </Card>
               <Card>
                 <AppText variant="label">{spanLabel(`${DAYS} days`, end, today)}</AppText>
@@ -57,8 +58,8 @@ export function TypingScreen() {
                 />
               </Card>
               <Section title="Day by day">
-                {tracked.map((day) => (
-                  <DayRow key={day.date} date={day.date} detail={comparison([day])} />
+                {listed.map((day) => (
+                  <DayRow key={day.date} day={day} detail={comparison([day])} />
                 ))}
               </Section>
             </>

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/ui/Button.jsx';
+import { Caveats } from '../../components/welcome/Caveats.jsx';
 import { Disclosure } from '../../components/welcome/Disclosure.jsx';
 import { Greeting } from '../../components/welcome/Greeting.jsx';
 import { PermissionHelp } from '../../components/welcome/PermissionHelp.jsx';
@@ -37,6 +38,7 @@ export function WelcomeScreen({ navigation }) {
         <View className="gap-4" style={[style, { paddingBottom: 8 }]}>
           {needsHelp ? <PermissionHelp service={service} /> : <Greeting />}
           <Disclosure />
+          <Caveats />
         </View>
       </ScrollView>
       <View className="gap-1" style={[style, { paddingTop: 12 }]}>

@@ -1,8 +1,9 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
+import { Sheet } from '../../components/layout/Sheet.jsx';
 import { AppText } from '../../components/ui/AppText.jsx';
 import { Button } from '../../components/ui/Button.jsx';
-import { Sheet } from '../../components/layout/Sheet.jsx';
+import { ConfirmButton } from '../../components/ui/ConfirmButton.jsx';
 import { useDeleteAllData } from '../../hooks/useDeleteAllData.js';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
 
@@ -21,7 +22,7 @@ export function DeleteDataSheet({ navigation }) {
             Every day, every app and your all-time total go for good. Your settings stay, and so
             does tracking.
           </AppText>
-          <Button
+          <ConfirmButton
             kind="dangerPrimary"
             label={deletion.isPending ? 'Deleting…' : 'Delete everything'}
             disabled={deletion.isPending}

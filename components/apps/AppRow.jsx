@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormats } from '../../hooks/useFormats.js';
-import { shareLabel } from '../../utils/labels.js';
-import { AppIcon } from './AppIcon.jsx';
+import { joinLabels } from '../../utils/labels.js';
 import { Row } from '../ui/Row.jsx';
+import { AppIcon } from './AppIcon.jsx';
 
-/** `date` is the last day that App detail shows; today if left out. */
-export function AppRow({ app, date, onHome = false }) {
+/** App detail shows the days up to `date`, or today. `isAtNight` says that `app` is a night's figure. */
+export function AppRow({ app, date, isAtNight, onHome = false }) {
   const navigation = useNavigation();
   const formats = useFormats();
   const { packageName, appLabel } = app;
@@ -15,9 +15,9 @@ export function AppRow({ app, date, onHome = false }) {
       leading={<AppIcon app={app} />}
       title={appLabel}
       value={formats.distance(app.distanceMm)}
-      detail={shareLabel(app.share) + (app.mostlyEstimated ? ' · estimated' : '')}
+      detail={joinLabels(app.percent, app.mostlyEstimated && 'estimated')}
       fraction={onHome ? 0 : app.share}
-      onPress={() => navigation.navigate('App', { packageName, appLabel, date })}
+      onPress={() => navigation.navigate('App', { packageName, appLabel, date, isAtNight })}
     />
   );
 }

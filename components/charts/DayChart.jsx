@@ -7,18 +7,27 @@ import { fonts } from '../../theme/fonts.js';
 import { shortDate } from '../../utils/labels.js';
 import { largestOf } from '../../utils/totals.js';
 import { AppText } from '../ui/AppText.jsx';
+import { CoverageKey } from './CoverageKey.jsx';
 
 const HEIGHT = 140;
 const AXIS_WIDTH = 52;
 const STUB = 2;
 const BAR_SHARE = 0.7;
 
+/** A true zero keeps a grey stub, and a day that was not tracked is a pale band. */
+function barOf(day, height, tone, palette) {
+  if (day.isBlank) return { value: 0, frontColor: 'transparent' };
+  if (day.coverage === 'none') return { value: HEIGHT, frontColor: palette.notice };
+  const colour = day.coverage === 'partial' ? 'partial' : height > 0 ? tone : 'grip';
+  return { value: Math.max(height, STUB), frontColor: palette[colour] };
+}
+
 /**
- * Bars per day, one for each `{ field, tone }` of `series`. An empty day keeps a grey stub.
+ * Bars per day, or per month, one for each `{ field, tone }` of `series`.
  * `axisFor` turns the largest value into an axis (utils/axis.js). Every screen lists the same
  * values as text below its chart.
  */
-export function DayChart({ label, days, series, axisFor }) {
+export function DayChart({ label, dateLabel = shortDate, days, series, axisFor }) {
   const palette = usePalette();
   const axisWidth = AXIS_WIDTH * useWindowDimensions().fontScale;
   const [width, setWidth] = useState(0);
@@ -29,13 +38,12 @@ export function DayChart({ label, days, series, axisFor }) {
   const gap = dayWidth * (1 - BAR_SHARE);
   const bars = days.flatMap((day) =>
     series.map(({ field, tone }, index) => ({
-      value: Math.max((day[field] / axis.top) * HEIGHT, STUB),
-      frontColor: day[field] > 0 ? palette[tone] : palette.grip,
+      ...barOf(day, (day[field] / axis.top) * HEIGHT, tone, palette),
       spacing: index === series.length - 1 ? gap : 0,
     })),
   );
-  const first = shortDate(days[0].date);
-  const last = shortDate(days.at(-1).date);
+  const first = dateLabel(days[0].date);
+  const last = dateLabel(days.at(-1).date);
 
   return (
     <View
@@ -80,6 +88,7 @@ export function DayChart({ label, days, series, axisFor }) {
           </AppText>
         ))}
       </View>
+      <CoverageKey days={days} />
     </View>
   );
 }

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStatus } from '../../hooks/useStatus.js';
 import { dayLabel } from '../../utils/labels.js';
-import { Row } from '../ui/Row.jsx';
+import { TrackedRow } from './TrackedRow.jsx';
 
-/** A row named after its date, which opens that day. */
-export function DayRow({ date, ...row }) {
+/** A row named after its day, which it opens. */
+export function DayRow({ day: { date, coverage }, ...row }) {
   const navigation = useNavigation();
   const { today } = useStatus();
   return (
-    <Row
+    <TrackedRow
       title={dayLabel(date, today)}
+      coverage={coverage}
       onPress={() => navigation.navigate('Day', { date })}
       {...row}
     />

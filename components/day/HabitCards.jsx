@@ -1,28 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useFormats } from '../../hooks/useFormats.js';
 import { useStatus } from '../../hooks/useStatus.js';
-import { nightLabel } from '../../utils/labels.js';
-import { AppText } from '../ui/AppText.jsx';
+import { COVERAGE_LABELS } from '../../utils/labels.js';
 import { SplitBar } from '../charts/SplitBar.jsx';
+import { AppText } from '../ui/AppText.jsx';
 import { Figure } from '../ui/Figure.jsx';
 import { HabitCard } from './HabitCard.jsx';
+import { NightFigure } from './NightFigure.jsx';
 
 /** The cards of Today and of a past day. Those of Today pass no date, so their screens turn over too. */
-export function HabitCards({ day, night }) {
+export function HabitCards({ day, nights }) {
   const navigation = useNavigation();
   const formats = useFormats();
-  const status = useStatus();
-  const isToday = day.date === status.today;
+  const isToday = day.date === useStatus().today;
   const open = (screen, date) => () => navigation.navigate(screen, isToday ? undefined : { date });
+  const untracked = day.coverage === 'none' && COVERAGE_LABELS.none;
 
   return (
     <>
       <HabitCard
         title="Late night"
         icon="moon"
-        figure={<Figure quantities={formats.distanceQuantities(night.lateNightMm)} />}
-        note={nightLabel(night.date) + (isToday && status.isLate ? ', so far' : '')}
-        onPress={open('LateNight', night.date)}
+        figure={
+          <View className="flex-row flex-wrap gap-x-6 gap-y-1">
+            {nights.map((night) => (
+              <NightFigure key={night.date} night={night} />
+            ))}
+          </View>
+        }
+        onPress={open('LateNight', nights.at(-1).date)}
       />
       <HabitCard
         title="First hour awake"
@@ -34,11 +41,18 @@ export function HabitCards({ day, night }) {
             <AppText variant="figure">—</AppText>
           )
         }
-        note={day.wakeTime ? `Up at ${formats.time(day.wakeTime)}` : 'No wake-up detected'}
+        note={
+          day.wakeTime ? `Up at ${formats.time(day.wakeTime)}` : untracked || 'No wake-up detected'
+        }
         onPress={open('Morning', day.date)}
       />
-      <HabitCard title="Typing vs scrolling" icon="edit-3" onPress={open('Typing', day.date)}>
-        <SplitBar day={day} />
+      <HabitCard
+        title="Typing vs scrolling"
+        icon="edit-3"
+        note={untracked}
+        onPress={open('Typing', day.date)}
+      >
+        {!untracked && <SplitBar day={day} />}
       </HabitCard>
     </>
   );

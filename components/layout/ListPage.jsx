@@ -8,6 +8,7 @@ export function ListPage({ rows, keyField, renderRow, footer, children }) {
   const style = usePageStyle();
   return (
     <View className="flex-1 bg-page">
+      <StatusBanner ground="bg-page" />
       <FlatList
         data={rows}
         keyExtractor={(row) => row[keyField]}
@@ -17,12 +18,7 @@ export function ListPage({ rows, keyField, renderRow, footer, children }) {
           </RowSlot>
         )}
         contentContainerStyle={style}
-        ListHeaderComponent={
-          <View className="gap-4 pb-4">
-            <StatusBanner />
-            {children}
-          </View>
-        }
+        ListHeaderComponent={<View className="gap-4 pb-4">{children}</View>}
         ListFooterComponent={footer ? <View className="pt-2">{footer}</View> : null}
       />
     </View>

@@ -2,6 +2,7 @@ import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMotion } from '../../hooks/useMotion.js';
 import { usePalette } from '../../hooks/usePalette.js';
 
 function Backdrop(props) {
@@ -23,6 +24,7 @@ function Background({ style }) {
 export function Sheet({ label, ground = 'card', children, ...sheet }) {
   const navigation = useNavigation();
   const palette = usePalette();
+  const motion = useMotion();
   const { top } = useSafeAreaInsets();
   return (
     <View role="dialog" aria-modal aria-label={label} className="flex-1">
@@ -31,6 +33,7 @@ export function Sheet({ label, ground = 'card', children, ...sheet }) {
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
+        overrideReduceMotion={motion.mode}
         topInset={top}
         onClose={() => navigation.isFocused() && navigation.goBack()}
         backdropComponent={Backdrop}

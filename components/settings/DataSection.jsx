@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { usePickBackup, useSaveBackup } from '../../hooks/useBackup.js';
 import { useSaveSettings } from '../../hooks/useSaveSettings.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useSkippedLines } from '../../hooks/useSkippedLines.js';
@@ -13,6 +14,9 @@ export function DataSection() {
   const settings = useSettings();
   const skipped = useSkippedLines();
   const { mutate: save } = useSaveSettings();
+  const saving = useSaveBackup();
+  const picking = usePickBackup();
+  const askToRestore = (hasPlan) => hasPlan && navigation.navigate('Restore');
   return (
     <Section title="Your data">
       <SwitchRow
@@ -27,6 +31,20 @@ export function DataSection() {
           detail="Everything else was counted."
         />
       )}
+      <Row
+        title="Save to a file"
+        detail="Daily totals and settings, for a new phone or a reinstall."
+        trailing={<Icon name="download" size={20} tone="link" />}
+        disabled={saving.isPending}
+        onPress={() => saving.mutate()}
+      />
+      <Row
+        title="Restore from a file"
+        detail="Adds the days that this phone lacks."
+        trailing={<Icon name="upload" size={20} tone="link" />}
+        disabled={picking.isPending}
+        onPress={() => picking.mutate(undefined, { onSuccess: askToRestore })}
+      />
       <Row
         title="Delete all data"
         tone="error"

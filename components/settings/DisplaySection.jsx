@@ -9,12 +9,6 @@ export function DisplaySection() {
   return (
     <Section title="Display">
       <ChoiceRow
-        title="Roasts"
-        options={{ off: 'Off', mild: 'Mild', savage: 'Savage' }}
-        value={settings.roastLevel}
-        onChange={(roastLevel) => save({ roastLevel })}
-      />
-      <ChoiceRow
         title="Units"
         options={{ metric: 'Metric', imperial: 'Imperial' }}
         value={settings.units}

@@ -9,6 +9,7 @@ export function ExclusionRow({ app, isExcluded, onToggle }) {
       aria-checked={isExcluded}
       leading={<AppIcon app={app} />}
       title={app.appLabel}
+      detail={app.sharesLabel && app.packageName}
       trailing={
         <Icon name={isExcluded ? 'check-square' : 'square'} tone={isExcluded ? 'link' : 'muted'} />
       }

@@ -1,13 +1,9 @@
 import { useOpenNotificationSettings } from '../../hooks/useSystemSettings.js';
 import { Notice } from '../ui/Notice.jsx';
 
-export function NotificationsNote() {
+export const BLOCKED = 'Notifications are blocked';
+
+export function NotificationsNote({ text = 'Allow them in system settings, and this comes on.' }) {
   const open = useOpenNotificationSettings();
-  return (
-    <Notice
-      title="Notifications are blocked"
-      text="Allow them in system settings, then try again."
-      onPress={() => open.mutate()}
-    />
-  );
+  return <Notice title={BLOCKED} text={text} onPress={() => open.mutate()} />;
 }

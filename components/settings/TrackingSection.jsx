@@ -6,7 +6,7 @@ import { countLabel } from '../../utils/labels.js';
 import { Row } from '../ui/Row.jsx';
 import { Section } from '../ui/Section.jsx';
 
-const SERVICE = { off: 'Off', stalled: 'On but not running', running: 'On' };
+const SERVICE = { off: 'Off', stalled: 'On but not running', running: 'On', unknown: 'Not known' };
 
 export function TrackingSection() {
   const navigation = useNavigation();

@@ -2,12 +2,15 @@ import { Pressable, View } from 'react-native';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 
-const NOTICE = 'min-h-12 flex-row items-center gap-3 rounded bg-notice px-4 py-3';
-
-/** Something that needs attention. With `onPress`, the whole notice leads to the fix. */
-export function Notice({ title, text, onPress }) {
-  const content = (
-    <>
+/** Something that needs attention. The whole notice leads to the fix. */
+export function Notice({ title, text, icon = 'chevron-right', onPress }) {
+  return (
+    <Pressable
+      role="button"
+      aria-live="polite"
+      onPress={onPress}
+      className="min-h-12 flex-row items-center gap-3 rounded bg-notice px-4 py-3 active:opacity-80"
+    >
       <Icon name="alert-triangle" tone="onNotice" />
       <View className="flex-1">
         <AppText variant="label" tone="onNotice">
@@ -17,20 +20,7 @@ export function Notice({ title, text, onPress }) {
           {text}
         </AppText>
       </View>
-    </>
-  );
-
-  if (!onPress) {
-    return (
-      <View accessible role="alert" aria-live="polite" className={NOTICE}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Pressable role="button" onPress={onPress} className={`${NOTICE} active:opacity-80`}>
-      {content}
-      <Icon name="chevron-right" size={20} tone="onNotice" />
+      <Icon name={icon} size={20} tone="onNotice" />
     </Pressable>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { AppText } from '../ui/AppText.jsx';
 import { Arc } from '../layout/Arc.jsx';
+import { AppText } from '../ui/AppText.jsx';
 
 const HELP = {
   off: {

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import Sqlite from 'better-sqlite3';
 import { Socket } from 'node:net';
-import catalogue from '../../tracking/roasts/catalogue.json';
+import { lineOf } from '../../scripts/simulator/roastedMonth.js';
 import {
   BROWSER,
   CLIPS,
   NOTES,
+  confirm,
   createPhone,
   flip,
   isOn,
@@ -18,10 +19,14 @@ import {
 const card = (name) => screen.getByRole('button', { name });
 const banner = () => screen.queryByText('Tracking is off');
 
-/** The catalogue entries that the roast on Today could have come from. */
-function roastsShown() {
-  const line = screen.getByTestId('roast-line').props.children;
-  return catalogue.filter(({ text }) => text.split(/\{\w+\}/).every((part) => line.includes(part)));
+function expectSavageRoast(tier) {
+  const line = lineOf(screen.getByTestId('roast-line').props.children);
+  expect([line.level, line.tiers[0] <= tier, line.tiers[1] >= tier]).toEqual([
+    'savage',
+    true,
+    true,
+  ]);
+  return line;
 }
 
 test('1. Fresh install, no data', async () => {
@@ -35,7 +40,7 @@ test('1. Fresh install, no data', async () => {
   expect(phone.route()).toBe('Today');
   expect(banner()).toBeOnTheScreen();
   expect(odometer()).toBe('0 cm');
-  expect(screen.getByText('0 cm — scroll somewhere and come back.')).toBeOnTheScreen();
+  expect(screen.getByText('0 cm — nothing counts until tracking is running.')).toBeOnTheScreen();
 });
 
 test('2. Granting permission', async () => {
@@ -51,6 +56,7 @@ test('2. Granting permission', async () => {
   expect(phone.route()).toBe('Today');
   expect(odometer()).toBe('0 cm');
   expect(banner()).toBeNull();
+  expect(screen.getByText('0 cm — scroll somewhere and come back.')).toBeOnTheScreen();
 });
 
 test('3. Basic tracking', async () => {
@@ -83,7 +89,7 @@ test('3. Basic tracking', async () => {
   expect(Math.abs(totalMm - 2000)).toBeLessThanOrEqual(20);
   expect(odometer()).toBe('2.0 m');
 
-  await phone.leaveAnd(() => phone.scroll(CLIPS, 500));
+  await phone.leaveAnd(() => phone.scroll(500, CLIPS.packageName));
   await openTab('Apps');
   const [first, second] = screen.getAllByRole('button', { name: /%/ });
   expect(first).toHaveTextContent(/Browser2\.0 m80%/);
@@ -92,7 +98,7 @@ test('3. Basic tracking', async () => {
 
 test('4. Unit switch', async () => {
   const phone = await createPhone();
-  await phone.scroll(BROWSER, 1_234_000);
+  await phone.scroll(1_234_000, BROWSER.packageName);
   await phone.open();
   expect(odometer()).toBe('1.23 km');
 
@@ -108,9 +114,9 @@ test('5. Late-night attribution', async () => {
     now: '2027-01-06T00:30Z',
     settings: { welcomed: true, lateStart: '00:00', lateEnd: '05:00' },
   });
-  await phone.scroll(CLIPS, 7000);
-  await phone.goTo('2027-01-06T09:00Z');
-  await phone.scroll(BROWSER, 1000);
+  await phone.scroll(7000, CLIPS.packageName);
+  await phone.waitUntil('2027-01-06T09:00Z');
+  await phone.scroll(1000, BROWSER.packageName);
   await phone.open();
 
   expect(odometer()).toBe('8.0 m');
@@ -139,7 +145,7 @@ test('6. Typing vs scrolling', async () => {
 
 test('7. Excluded apps', async () => {
   const phone = await createPhone();
-  await phone.scroll(CLIPS, 3000);
+  await phone.scroll(3000, CLIPS.packageName);
   await phone.open();
 
   await tap('Settings');
@@ -147,28 +153,28 @@ test('7. Excluded apps', async () => {
   await tap('Clips', 'checkbox');
   await tap('Done');
   await phone.back();
-  await phone.leaveAnd(() => phone.scroll(CLIPS, 5000));
+  await phone.leaveAnd(() => phone.scroll(5000, CLIPS.packageName));
 
   expect(odometer()).toBe('3.0 m');
   expect(screen.getByText('3.0 m all time')).toBeOnTheScreen();
 
-  await phone.leaveAnd(() => phone.scroll(BROWSER, 1000));
+  await phone.leaveAnd(() => phone.scroll(1000, BROWSER.packageName));
   expect(odometer()).toBe('4.0 m');
 });
 
 test('8. Roast tiers', async () => {
   const phone = await createPhone();
-  await phone.scroll(CLIPS, 4000);
+  await phone.scroll(4000, CLIPS.packageName);
   await phone.open();
   await tap('Settings');
   await tap('Savage', 'radio');
   await phone.back();
-  expect(roastsShown()).toEqual([expect.objectContaining({ tier: 0, level: 'savage' })]);
+  const first = expectSavageRoast(0);
 
-  await phone.scroll(CLIPS, 47_000);
+  await phone.scroll(47_000, CLIPS.packageName);
   await nextTick();
 
-  expect(roastsShown()).toEqual([expect.objectContaining({ tier: 2, level: 'savage' })]);
+  expect(expectSavageRoast(2)).not.toBe(first);
 });
 
 test('9. Midnight summary', async () => {
@@ -178,11 +184,11 @@ test('9. Midnight summary', async () => {
   await flip('Midnight summary', true);
 
   await phone.leaveAnd(async () => {
-    await phone.scroll(BROWSER, 2000);
-    await phone.goTo('2027-01-06T23:50Z');
-    await phone.scroll(CLIPS, 10_000);
+    await phone.scroll(2000, BROWSER.packageName);
+    await phone.waitUntil('2027-01-06T23:50Z');
+    await phone.scroll(10_000, CLIPS.packageName);
     expect(phone.notifier.showing()).toEqual([]);
-    await phone.goTo('2027-01-07T00:00:30Z');
+    await phone.waitUntil('2027-01-07T00:00:30Z');
     expect(phone.notifier.showing()).toHaveLength(1);
   });
 
@@ -210,14 +216,14 @@ test('10. Notification permission denied', async () => {
 
 test('11. Delete all data', async () => {
   const phone = await createPhone({ settings: { welcomed: true, roastLevel: 'savage' } });
-  await phone.scroll(CLIPS, 9000);
+  await phone.scroll(9000, CLIPS.packageName);
   await phone.open();
   await openTab('History');
   expect(card(/9\.0 m/)).toHaveTextContent(/Today/);
 
   await tap('Settings');
   await tap('Delete all data');
-  await tap('Delete everything');
+  await confirm('Delete everything');
 
   expect(screen.getByText('All data deleted')).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Savage' })).toBeChecked();
@@ -240,7 +246,7 @@ test('12. No network traffic', async () => {
     const phone = await createPhone({
       settings: { welcomed: true, midnightSummary: true, morningReport: true, liveRoasts: true },
     });
-    await phone.scroll(CLIPS, 60_000);
+    await phone.scroll(60_000, CLIPS.packageName);
     await phone.type(NOTES, 30);
     await phone.open();
     for (const name of [/Late night/, /First hour/, /Typing vs/, /Clips/, 'How it measures']) {
@@ -250,7 +256,7 @@ test('12. No network traffic', async () => {
     await openTab('Apps');
     await openTab('History');
     await tap('Settings');
-    await phone.leaveAnd(() => phone.goTo('2027-01-07T12:00Z'));
+    await phone.leaveAnd(() => phone.waitUntil('2027-01-07T12:00Z'));
 
     expect(isOn('Allow internet')).toBe(false);
     expect(new Set(phone.notifier.posted.map(({ id }) => id))).toEqual(

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { distanceAxis, durationAxis } from '../../utils/axis.js';
 import { formatDuration } from '../../utils/duration.js';
-import { dayLabel, shareLabel } from '../../utils/labels.js';
+import { dayLabel, percentLabels } from '../../utils/labels.js';
 import { formatTimeOfDay } from '../../utils/timeOfDay.js';
 
 test.each([
@@ -30,8 +30,22 @@ test('a day is named relative to today, with its year only when that differs', (
   expect(names).toEqual(['Today', 'Yesterday', 'Fri 1 Jan', 'Thu 31 Dec 2026']);
 });
 
-test('a small share is never shown as none', () => {
-  expect([0, 0.001, 0.256, 1].map(shareLabel)).toEqual(['0%', '<1%', '26%', '100%']);
+test('shares add up to 100, and a small one is never shown as none', () => {
+  expect(percentLabels([0.743, 0.256, 0.001])).toEqual(['74%', '26%', '<1%']);
+  const property = fc.property(
+    fc.array(fc.integer({ min: 1, max: 9999 }), { minLength: 1 }),
+    (sizes) => {
+      const total = sizes.reduce((sum, size) => sum + size);
+      const percents = percentLabels(sizes.map((size) => size / total)).map(
+        (label) => parseInt(label) || 0,
+      );
+      expect(percents.reduce((sum, percent) => sum + percent)).toBe(100);
+      percents.forEach((percent, index) =>
+        expect(Math.abs(percent - (100 * sizes[index]) / total)).toBeLessThan(1.001),
+      );
+    },
+  );
+  fc.assert(property, { seed: 12 });
 });
 
 test('axes use round steps in the unit of the largest value', () => {

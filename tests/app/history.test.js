@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { palettes } from '../../theme/palette.js';
+import { DAY } from '../support/phone.js';
 import {
   BROWSER,
   CLIPS,
@@ -17,15 +17,15 @@ const row = (name) => screen.getByRole('button', { name });
 /** Monday the 4th has 8 m, Tuesday has a late night and a morning, and it is Wednesday noon. */
 async function phoneWithThreeDays() {
   const phone = await createPhone({ now: '2027-01-04T15:00Z' });
-  await phone.scroll(BROWSER, 8000);
-  await phone.goTo('2027-01-05T01:00Z');
-  await phone.scroll(CLIPS, 3000);
+  await phone.scroll(8000, BROWSER.packageName);
+  await phone.waitUntil('2027-01-05T01:00Z');
+  await phone.scroll(3000, CLIPS.packageName);
   await phone.recorder.record({ type: 'screen', on: false });
-  await phone.goTo('2027-01-05T07:15Z');
+  await phone.waitUntil('2027-01-05T07:15Z');
   await phone.recorder.record({ type: 'screen', on: true });
-  await phone.scroll(BROWSER, 1000);
-  await phone.goTo('2027-01-06T12:00Z');
-  await phone.scroll(CLIPS, 2000);
+  await phone.scroll(1000, BROWSER.packageName);
+  await phone.waitUntil('2027-01-06T12:00Z');
+  await phone.scroll(2000, CLIPS.packageName);
   return phone;
 }
 
@@ -47,7 +47,7 @@ test('Apps ranks today, yesterday and the last 7 days', async () => {
   expect(row(/Today/)).toHaveTextContent(/0 cm/);
 });
 
-test('History charts 30 days, empty ones included, and stays current', async () => {
+test('History charts 30 days, blank before tracking began, and stays current', async () => {
   const phone = await phoneWithThreeDays();
   await phone.open();
   await openTab('History');
@@ -56,19 +56,19 @@ test('History charts 30 days, empty ones included, and stays current', async () 
 
   const { data, yAxisLabelTexts, maxValue } = screen.UNSAFE_getByType(BarChart).props;
   expect(data).toHaveLength(30);
-  expect(data.filter((bar) => bar.frontColor === palettes.light.grip)).toHaveLength(27);
+  expect(data.filter((bar) => bar.frontColor === 'transparent')).toHaveLength(27);
   expect(yAxisLabelTexts).toEqual(['0', '2 m', '4 m', '6 m', '8 m']);
   expect(data.slice(-3).map((bar) => bar.value / maxValue)).toEqual([1, 0.5, 0.25]);
 
-  await phone.scroll(CLIPS, 1000);
+  await phone.scroll(1000, CLIPS.packageName);
   await nextTick();
   expect(row(/Today/)).toHaveTextContent(/3.0 m/);
 });
 
 test('History reaches back past 30 days on request', async () => {
   const phone = await createPhone({ now: '2026-12-01T12:00Z' });
-  await phone.scroll(CLIPS, 1000);
-  await phone.goTo('2027-01-06T12:00Z');
+  await phone.scroll(1000, CLIPS.packageName);
+  await phone.waitUntil('2027-01-06T12:00Z');
   await phone.open();
   await openTab('History');
   const listed = () => screen.UNSAFE_getByProps({ keyField: 'date' }).props.rows;
@@ -80,7 +80,7 @@ test('History reaches back past 30 days on request', async () => {
   expect(screen.queryByText('Show earlier days')).toBeNull();
 });
 
-test('a past day has its own cards, with the night that ended on its morning', async () => {
+test('a past day has its own cards, with the nights on either side', async () => {
   const phone = await phoneWithThreeDays();
   await phone.open();
   await openTab('History');
@@ -88,7 +88,7 @@ test('a past day has its own cards, with the night that ended on its morning', a
   await tap(/Yesterday/);
 
   expect(odometer()).toBe('4.0 m');
-  expect(row(/Late night/)).toHaveTextContent(/3.0 mMonday night/);
+  expect(row(/Late night/)).toHaveTextContent(/3.0 mMonday night0 cmTuesday night/);
   expect(row(/First hour awake/)).toHaveTextContent(/1.0 mUp at 07:15/);
 });
 
@@ -100,6 +100,79 @@ test('Morning shows a dash for a day with no wake', async () => {
 
   expect(row(/Yesterday/)).toHaveTextContent(/1.0 mUp at 07:15/);
   expect(row(/Today/)).toHaveTextContent(/—No wake-up detected/);
+});
+
+test('no screen lists a day from before tracking began', async () => {
+  const phone = await phoneWithThreeDays();
+  await phone.open();
+  await tap(/Late night/);
+  expect(screen.getAllByTestId('row')).toHaveLength(2);
+  await tap(/Clips/);
+  expect(screen.getAllByRole('button', { name: /Today|Yesterday|Jan|Dec/ })).toHaveLength(3);
+});
+
+test("an app opened from a past day's night holds that night, and says that it is all-day", async () => {
+  const phone = await createPhone({ now: '2027-01-04T15:00Z' });
+  await phone.waitUntil('2027-01-05T00:30Z');
+  await phone.scroll(3000, CLIPS.packageName);
+  await phone.waitUntil('2027-01-06T12:00Z');
+  await phone.open('scrolldistance://day/2027-01-04');
+
+  await tap(/Late night/);
+  await tap(/Clips/);
+
+  expect(row(/Yesterday/)).toHaveTextContent(/3.0 m/);
+  expect(screen.getByText(/all-day figures/)).toBeOnTheScreen();
+});
+
+describe('progress', () => {
+  test('a cut shows in History, and the usual day on Today', async () => {
+    const phone = await createPhone({ settings: { welcomed: true, roastLevel: 'off' } });
+    await phone.liveDays([...Array(8).fill(30), ...Array(7).fill(20)]);
+    await phone.scroll(7000);
+    await phone.open();
+    expect(screen.getByText('1.2 giraffes · usually 30.0 m')).toBeOnTheScreen();
+
+    await openTab('History');
+
+    expect(screen.getByText('Daily average')).toBeOnTheScreen();
+    expect(screen.getByText('25.3 m')).toBeOnTheScreen();
+    expect(screen.getByText('33% less than the week before')).toBeOnTheScreen();
+  });
+
+  test('an outage is marked, and is in no average', async () => {
+    const phone = await createPhone();
+    await phone.liveDays([30, 30, 0, 30]);
+    phone.recorder.setService('off');
+    await phone.clock.advance(2 * DAY);
+    await phone.open();
+    await openTab('History');
+
+    expect(screen.getByText(/Over 4 fully tracked days/)).toBeOnTheScreen();
+    expect(row(/Fri 8 Jan/)).toHaveTextContent(/Jan0 cm.?$/);
+    expect(row(/Sun 10 Jan/)).toHaveTextContent(/0 cmPartly tracked/);
+    expect(row(/Yesterday/)).toHaveTextContent(/Not tracked/);
+    await tap(/Yesterday/);
+    expect(screen.getByRole('heading', { name: 'Not tracked' })).toBeOnTheScreen();
+  });
+
+  test('the first of 430 days is three taps away', async () => {
+    const phone = await createPhone();
+    await phone.liveDays(Array.from({ length: 430 }, (_, day) => (day < 26 ? 0.4 : 0.1)));
+    await phone.open();
+    await openTab('History');
+    const list = () => screen.UNSAFE_getByProps({ keyField: 'date' }).props;
+
+    await tap('Months', 'radio');
+    const first = list().rows.at(-1);
+    expect([first.averageMm, list().rows[0].averageMm]).toEqual([400, 100]);
+    act(() => list().renderRow(first).props.onPress());
+    await settle();
+
+    expect(list().rows.at(-1)).toMatchObject({ date: '2027-01-06', totalMm: 400 });
+    await tap('All months');
+    expect(list().rows).toHaveLength(15);
+  });
 });
 
 describe('links', () => {

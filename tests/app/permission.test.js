@@ -46,7 +46,7 @@ test('a service that is on but not running gets its own banner and fix', async (
 
 test('every card leads to its screen, and every screen has the banner', async () => {
   const phone = await createPhone();
-  await phone.scroll(CLIPS, 2000);
+  await phone.scroll(2000, CLIPS.packageName);
   phone.recorder.setService('off');
   await phone.open();
   const expectBannerOn = (route) => {

@@ -1,8 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getCalendars } from 'expo-localization';
+import { pickFile, saveFile } from '../../services/platform/files';
 import {
   CLIPS,
+  confirm,
   createPhone,
   flip,
   isOn,
@@ -53,13 +54,14 @@ test('times follow the phone’s clock setting, also when it changes', async () 
   const phone = await openSettings();
   expect(row(/Report time/)).toHaveTextContent(/08:30(?! AM)/);
 
-  await phone.leaveAnd(() => getCalendars.mockReturnValue([{ uses24hourClock: false }]));
+  await phone.leaveAnd(() => (phone.clock.uses24Hours = () => false));
   await tap(/Starts/);
 
   expect(row(/Starts/)).toHaveTextContent(/12:00 AM/);
   expect(DateTimePickerAndroid.open.mock.lastCall[0]).toMatchObject({
     is24Hour: false,
-    value: new Date(2001, 0, 10, 0, 0),
+    timeZoneName: 'UTC',
+    value: new Date('2001-01-10T00:00Z'),
   });
 });
 
@@ -99,13 +101,55 @@ test('apps are found by name, and ticking one again includes it', async () => {
 
 test('declining to delete keeps everything', async () => {
   const phone = await openSettings();
-  await phone.leaveAnd(() => phone.scroll(CLIPS, 2000));
+  await phone.leaveAnd(() => phone.scroll(2000, CLIPS.packageName));
 
   await tap('Delete all data');
   await tap('Keep my data');
   await phone.back();
 
   expect(odometer()).toBe('2.0 m');
+});
+
+test('a tap that comes as the question opens deletes nothing', async () => {
+  const phone = await openSettings();
+  await phone.leaveAnd(() => phone.scroll(2000, CLIPS.packageName));
+
+  await tap('Delete all data');
+  await tap('Delete everything');
+
+  expect(await phone.allTimeMm()).toBe(2000);
+});
+
+test('a refused switch says why, in view', async () => {
+  const phone = await openSettings();
+  phone.notifier.setPermission('granted', ['midnight']);
+
+  await flip('Midnight summary', true);
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Notifications are blocked');
+});
+
+test('history is saved, and restored after a question', async () => {
+  const phone = await openSettings();
+  await phone.leaveAnd(() => phone.liveDays([2, 3]));
+  saveFile.mockResolvedValue(true);
+  await tap(/Save to a file/);
+  const [{ text }] = saveFile.mock.lastCall;
+  await phone.tracker.deleteAllData();
+
+  pickFile.mockResolvedValue({ size: 9, text: async () => text.slice(0, 99) });
+  await tap(/Restore from a file/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Nothing was restored.*cut short/);
+  pickFile.mockResolvedValue({ size: 9, text: async () => text });
+  await tap(/Restore from a file/);
+  expect(
+    screen.getByText(/It adds 2 days \(6 Jan 2027 to 7 Jan 2027\) and 5\.0 m/),
+  ).toBeOnTheScreen();
+  expect(await phone.allTimeMm()).toBe(0);
+
+  await confirm('Restore');
+  await phone.back();
+  expect(screen.getByText('5.0 m all time')).toBeOnTheScreen();
 });
 
 test('damaged records are counted in Settings', async () => {

@@ -21,7 +21,7 @@ describe('refreshing', () => {
   test('new scrolling shows within 5 seconds', async () => {
     const phone = await createPhone();
     await phone.open();
-    await phone.scroll(CLIPS, 420);
+    await phone.scroll(420, CLIPS.packageName);
     expect(odometer()).toBe('0 cm');
 
     await nextTick();
@@ -31,11 +31,11 @@ describe('refreshing', () => {
 
   test('a tick with nothing new renders nothing and reads no figures', async () => {
     const phone = await createPhone();
-    await phone.scroll(CLIPS, 12_000);
+    await phone.scroll(12_000, CLIPS.packageName);
     await phone.open();
     await nextTick();
     const tick = jest.spyOn(phone.tracker, 'tick');
-    const days = jest.spyOn(phone.tracker, 'days');
+    const days = jest.spyOn(phone.tracker, 'today');
     expect(phone.onRender).toHaveBeenCalled();
     phone.onRender.mockClear();
 
@@ -56,19 +56,19 @@ describe('refreshing', () => {
     expect(tick).not.toHaveBeenCalled();
 
     await phone.setAppState('active');
-    await phone.scroll(CLIPS, 1000);
+    await phone.scroll(1000, CLIPS.packageName);
     await nextTick();
     expect(odometer()).toBe('1.0 m');
   });
 
   test('the day turns over at midnight while Today is open', async () => {
     const phone = await createPhone({ now: '2027-01-06T23:58Z' });
-    await phone.scroll(CLIPS, 5000);
+    await phone.scroll(5000, CLIPS.packageName);
     await phone.open();
     expect(odometer()).toBe('5.0 m');
     expect(card(/Late night/)).toHaveTextContent(/Tuesday night/);
 
-    await phone.goTo('2027-01-07T00:00:01Z');
+    await phone.waitUntil('2027-01-07T00:00:01Z');
     await nextTick();
 
     expect(odometer()).toBe('0 cm');
@@ -77,13 +77,22 @@ describe('refreshing', () => {
   });
 });
 
+test('a few millimetres tell one story', async () => {
+  const phone = await createPhone();
+  await phone.scroll(3, CLIPS.packageName);
+  await phone.open();
+
+  expect([odometer(), roast()]).toEqual(['<1 cm', undefined]);
+  expect(card(/Clips/)).toHaveTextContent(/<1 cm100%/);
+});
+
 describe('apps', () => {
   test('the top three are listed in order', async () => {
     const phone = await createPhone();
-    await phone.scroll({ packageName: 'org.example.least' }, 500);
-    await phone.scroll(NOTES, 1500);
-    await phone.scroll(CLIPS, 5000);
-    await phone.scroll(BROWSER, 3000);
+    await phone.scroll(500, 'org.example.least');
+    await phone.scroll(1500, NOTES.packageName);
+    await phone.scroll(5000, CLIPS.packageName);
+    await phone.scroll(3000, BROWSER.packageName);
     await phone.open();
 
     const rows = screen.getAllByRole('button', { name: /%/ });
@@ -96,7 +105,7 @@ describe('apps', () => {
 
   test('only an app that is mostly estimated is marked', async () => {
     const phone = await createPhone();
-    await phone.scroll(BROWSER, 3000);
+    await phone.scroll(3000, BROWSER.packageName);
     await phone.recorder.record({ type: 'scroll', packageName: CLIPS.packageName });
     await phone.open();
 
@@ -110,7 +119,7 @@ describe('apps', () => {
 describe('roasts', () => {
   test('the line holds still across ticks and returns', async () => {
     const phone = await createPhone();
-    await phone.scroll(CLIPS, 12_000);
+    await phone.scroll(12_000, CLIPS.packageName);
     await phone.open();
     const line = roast();
     expect(line).toEqual(expect.any(String));
@@ -123,7 +132,7 @@ describe('roasts', () => {
 
   test('"off" hides the roast and the offer', async () => {
     const phone = await createPhone({ settings: { welcomed: true, roastLevel: 'off' } });
-    await phone.scroll(CLIPS, 12_000);
+    await phone.scroll(12_000, CLIPS.packageName);
     await phone.open();
 
     expect(odometer()).toBe('12.0 m');
@@ -138,7 +147,7 @@ describe('roasts', () => {
     const phone = await createPhone();
     await phone.open();
     expect(offer()).toBeNull();
-    await phone.leaveAnd(() => phone.scroll(CLIPS, 2000));
+    await phone.leaveAnd(() => phone.scroll(2000, CLIPS.packageName));
 
     await tap(answer);
 
@@ -149,13 +158,33 @@ describe('roasts', () => {
   test('accepting the offer without the permission says why nothing will come', async () => {
     const phone = await createPhone();
     phone.notifier.setPermission('denied');
-    await phone.scroll(CLIPS, 2000);
+    await phone.scroll(2000, CLIPS.packageName);
     await phone.open();
 
     await tap('Roast me');
 
     expect(card(/Notifications are blocked/)).toBeOnTheScreen();
     expect(await phone.tracker.settings()).toMatchObject({ liveRoasts: false });
+
+    await phone.leaveAnd(() => phone.notifier.setPermission('granted'));
+    expect(await phone.tracker.settings()).toMatchObject({ liveRoasts: true });
+    expect(screen.queryByText('Notifications are blocked')).toBeNull();
+  });
+
+  test('a line that tells the time keeps up with it', async () => {
+    const phone = await createPhone({ now: '2027-01-06T01:00Z' });
+    while (!(await phone.tracker.today()).roast?.text.includes(':00')) {
+      phone.clock.set(Date.parse('2027-01-06T01:00Z'));
+      await phone.tracker.deleteAllData();
+      await phone.scroll(5000);
+      await phone.tracker.tick();
+    }
+    await phone.open();
+
+    await phone.clock.advance(7 * 60_000);
+    await nextTick();
+
+    expect(roast()).toContain('01:07');
   });
 });
 

@@ -1,22 +1,17 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
-import { getCalendars } from 'expo-localization';
 import { execFileSync } from 'node:child_process';
 import { Profiler } from 'react';
 import { AppState, Linking } from 'react-native';
 // NativeWind's own runtime, which has to be the very copy that it installs.
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { App } from '../../../app/App.jsx';
-import { createTracker } from '../../../services/tracker.js';
-import { createTestPlatform } from '../../support/platform.js';
+import { TICK_MS } from '../../../hooks/useStatus.js';
+import { createPhone as createBarePhone } from '../../support/phone.js';
 
 export const BROWSER = { packageName: 'org.example.browser', label: 'Browser' };
 export const NOTES = { packageName: 'org.example.notes', label: 'Notes' };
 export const CLIPS = { packageName: 'org.example.clips', label: 'Clips' };
-
-const PX_PER_MM = 10;
-const STEP_MM = 500;
-const TICK_MS = 5000;
 
 /** The styles that the Android bundle gets, so that screens render as they would there. */
 const androidCss = execFileSync(
@@ -37,6 +32,12 @@ export async function tap(name, role = 'button') {
   await settle();
 }
 
+/** Taps a button that waits for its question to be read. */
+export async function confirm(name) {
+  await pass(1000);
+  await tap(name);
+}
+
 export const openTab = (name) => tap(new RegExp(`^${name}`), 'tab');
 
 export const isOn = (name) => screen.getByLabelText(name).props.on;
@@ -49,7 +50,7 @@ export async function flip(name, value) {
 export async function pickTime(row, hours, minutes) {
   await tap(row);
   const [picker] = DateTimePickerAndroid.open.mock.lastCall;
-  act(() => picker.onValueChange({}, new Date(2001, 0, 10, hours, minutes)));
+  act(() => picker.onValueChange({}, new Date(Date.UTC(2001, 0, 10, hours, minutes))));
   await settle();
 }
 
@@ -73,49 +74,37 @@ const services = jest.requireMock('../../../services/sharedTracker.js');
 
 afterEach(async () => {
   cleanup();
-  await services.tracker.close();
+  await services.tracker?.close();
 });
 
 /**
- * A phone with the app installed: the real tracker on a real SQLite file, with the local recorder
- * and notifier. Unless told otherwise, Welcome has been seen and the permission granted.
+ * The test phone, with screens. Unless told otherwise, Welcome has been seen and the permission
+ * granted. It scrolls half a metre a second.
  */
-export async function createPhone({
-  service = 'running',
-  settings = { welcomed: true },
-  ...options
-} = {}) {
-  const platform = createTestPlatform(options);
-  const { clock, recorder } = platform;
+export async function createPhone({ settings = { welcomed: true }, ...options } = {}) {
+  const apps = [BROWSER, NOTES, CLIPS];
+  const phone = await createBarePhone({ settings, apps, stepMs: 1000, ...options });
+  const { clock, recorder } = phone;
   const navigationRef = { current: null };
   const onRender = jest.fn();
-  const setAppState = listenersOf(AppState);
+  const sendAppState = listenersOf(AppState);
   const sendLink = listenersOf(Linking);
+  Object.defineProperty(services, 'tracker', { configurable: true, get: () => phone.tracker });
 
-  function startProcess() {
-    services.tracker = createTracker(platform);
-    recorder.onTask(services.tracker.runInBackground);
+  function setAppState(state) {
+    AppState.currentState = state;
+    return sendAppState(state);
   }
 
-  startProcess();
-  getCalendars.mockReturnValue([{ uses24hourClock: true }]);
-  recorder.setService(service);
-  [BROWSER, NOTES, CLIPS].forEach(recorder.install);
-  await services.tracker.saveSettings(settings);
-
-  return {
-    ...platform,
-    get tracker() {
-      return services.tracker;
-    },
-    startProcess,
+  return Object.assign(phone, {
     onRender,
     setAppState,
     route: () => navigationRef.current.getCurrentRoute().name,
     openLink: (url) => sendLink({ url }),
-    goTo: (time) => clock.advance(Date.parse(time) - clock.now()),
 
+    /** As on a phone, the Activity is active before anything has mounted to hear of it. */
     async open(link = null) {
+      AppState.currentState = 'active';
       Linking.getInitialURL.mockResolvedValue(link);
       setupAllComponents();
       registerCSS(androidCss, { inlineRem: 16 });
@@ -125,6 +114,12 @@ export async function createPhone({
         </Profiler>,
       );
       for (let stage = 0; stage < 4; stage += 1) await settle();
+    },
+
+    /** Ends the Activity. The runtime lives on. */
+    async close() {
+      await setAppState('background');
+      screen.unmount();
     },
 
     /** Leaves the app, runs `elsewhere` and comes back. */
@@ -139,20 +134,11 @@ export async function createPhone({
       await settle();
     },
 
-    /** Scrolls half a metre a second. */
-    async scroll({ packageName }, mm) {
-      for (let left = mm; left > 0; left -= STEP_MM) {
-        const deltaY = Math.min(left, STEP_MM) * PX_PER_MM;
-        await recorder.record({ type: 'scroll', packageName, deltaX: 0, deltaY });
-        await clock.advance(1000);
-      }
-    },
-
     async type({ packageName }, seconds, extra = {}) {
       for (let second = 0; second <= seconds; second += 1) {
         await recorder.record({ type: 'text', packageName, ...extra });
         await clock.advance(1000);
       }
     },
-  };
+  });
 }

@@ -11,7 +11,7 @@ jest.mock(
 jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
+jest.mock('../../../services/platform/files', () => ({ saveFile: jest.fn(), pickFile: jest.fn() }));
 
 beforeEach(() => {
   jest.useFakeTimers();

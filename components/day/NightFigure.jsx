@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { useFormats } from '../../hooks/useFormats.js';
+import { useStatus } from '../../hooks/useStatus.js';
+import { COVERAGE_LABELS, joinLabels, nightLabel } from '../../utils/labels.js';
+import { AppText } from '../ui/AppText.jsx';
+import { Figure } from '../ui/Figure.jsx';
+
+export function NightFigure({ night: { date, lateNightMm, coverage } }) {
+  const formats = useFormats();
+  const status = useStatus();
+  const isGoingOn = status.isLate && date === status.night;
+  return (
+    <View>
+      {coverage === 'none' ? (
+        <AppText variant="figure">—</AppText>
+      ) : (
+        <Figure quantities={formats.distanceQuantities(lateNightMm)} />
+      )}
+      <AppText variant="small" tone="muted">
+        {joinLabels(nightLabel(date) + (isGoingOn ? ', so far' : ''), COVERAGE_LABELS[coverage])}
+      </AppText>
+    </View>
+  );
+}

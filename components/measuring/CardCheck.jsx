@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useCalibration } from '../../hooks/useCalibration.js';
+import { CARD_EDGE_MM } from '../../tracking/measure/calibration.js';
+import { clamp } from '../../tracking/measure/screen.js';
+import { AppText } from '../ui/AppText.jsx';
+import { Button } from '../ui/Button.jsx';
+import { IconButton } from '../ui/IconButton.jsx';
+import { CardBar } from './CardBar.jsx';
+
+const SHORTEST_DP = 48;
+const PAGE_MARGIN = 16;
+
+function outcome({ isCalibrated, cardDp, reportedCardDp }) {
+  if (!isCalibrated) return 'Using the size that your phone reports.';
+  const percent = 100 * (reportedCardDp / cardDp - 1);
+  const change = `${Math.abs(percent).toFixed(1)}% ${percent < 0 ? 'shorter' : 'longer'}`;
+  return `Checked. New scrolling on this screen counts ${change} than your phone’s own size would give.`;
+}
+
+/** The bar starts at the card's very edge, since a bank card is nearly as wide as a small phone. */
+export function CardCheck({ display }) {
+  const calibration = useCalibration(display);
+  const { change } = calibration;
+  const [draftDp, setDraftDp] = useState(null);
+  const longestDp = useWindowDimensions().width - PAGE_MARGIN;
+  const barDp = clamp(draftDp ?? calibration.cardDp, SHORTEST_DP, longestDp);
+  const save = (dp) => change.mutate(dp, { onSuccess: () => setDraftDp(null) });
+
+  return (
+    <View className="gap-2 rounded bg-card py-4">
+      <View className="gap-1 px-4">
+        <AppText role="heading" aria-level={2} variant="label">
+          Check with a bank card
+        </AppText>
+        <AppText variant="small" tone="muted">
+          {`Some phones misreport their size. Lay a card’s short edge (${CARD_EDGE_MM} mm) along the bar, and drag the bar until the two match.`}
+        </AppText>
+      </View>
+      <CardBar width={barDp} onChange={setDraftDp} />
+      <View className="flex-row flex-wrap items-center gap-2 px-4">
+        <IconButton
+          icon="minus-circle"
+          label="Shorter"
+          tone="link"
+          onPress={() => setDraftDp(barDp - 1)}
+        />
+        <IconButton
+          icon="plus-circle"
+          label="Longer"
+          tone="link"
+          onPress={() => setDraftDp(barDp + 1)}
+        />
+        <View className="grow" />
+        {calibration.isCalibrated && (
+          <Button kind="quiet" label="Reset" onPress={() => save(null)} />
+        )}
+        <Button label="It matches" onPress={() => save(barDp)} />
+      </View>
+      <View aria-live="polite" className="px-4">
+        <AppText variant="small" tone={change.error ? 'error' : 'muted'}>
+          {change.error ? `Not saved. ${change.error.message}` : outcome(calibration)}
+        </AppText>
+      </View>
+    </View>
+  );
+}

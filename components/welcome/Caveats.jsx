@@ -1,0 +1,10 @@
+import { UNMEASURED } from '../../utils/labels.js';
+import { AppText } from '../ui/AppText.jsx';
+
+export function Caveats() {
+  return (
+    <AppText variant="small" tone="onHomeSoft">
+      {`${UNMEASURED} Some banking apps refuse to open while tracking is on.`}
+    </AppText>
+  );
+}
