@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { phone } from './phone.js';
+import { systemState } from './systemState.js';
 
 const SWITCHES = {
   accessibility: {
@@ -13,6 +13,11 @@ const SWITCHES = {
     isDisabled: ({ service }) => service === 'off',
     change: (on) => ({ service: on ? 'stalled' : 'running' }),
   },
+  screen: {
+    label: 'Screen on and unlocked',
+    isOn: ({ isScreenOn }) => isScreenOn,
+    change: (isScreenOn) => ({ isScreenOn }),
+  },
   notifications: {
     label: 'Notification permission',
     isOn: ({ notifications }) => notifications === 'granted',
@@ -21,7 +26,7 @@ const SWITCHES = {
 };
 
 export function PhoneSwitch({ name, onChanged }) {
-  const state = useSyncExternalStore(phone.subscribe, phone.state);
+  const state = useSyncExternalStore(systemState.subscribe, systemState.state);
   const { label, isOn, isDisabled, change } = SWITCHES[name];
   return (
     <label>
@@ -31,7 +36,7 @@ export function PhoneSwitch({ name, onChanged }) {
         checked={isOn(state)}
         disabled={isDisabled?.(state)}
         onChange={({ target }) => {
-          phone.set(change(target.checked));
+          systemState.set(change(target.checked));
           onChanged?.();
         }}
       />

@@ -7,12 +7,14 @@ import { useEffect, useState } from 'react';
 import { App } from '../app/App.jsx';
 import { linking } from '../app/linking.js';
 import { recorder } from '../services/platform/current';
+import { FEED, READER } from './apps.js';
 import { Controls } from './Controls.jsx';
 import { Feed } from './Feed.jsx';
 import { Notes } from './Notes.jsx';
-import { phone } from './phone.js';
 import { Shade } from './Shade.jsx';
 import { SystemSettings } from './SystemSettings.jsx';
+import { systemState } from './systemState.js';
+import { TimeControls } from './TimeControls.jsx';
 import { useSample } from './useSample.js';
 
 /** The real app beside a stand-in for the rest of the phone. A narrow window shows one at a time. */
@@ -27,7 +29,7 @@ export function Preview() {
   function returnToApp() {
     setFront('app');
     setSystemPage(null);
-    phone.returnToApp();
+    systemState.returnToApp();
   }
 
   function openLink(link) {
@@ -56,11 +58,13 @@ export function Preview() {
           </p>
         </div>
         <div className="column">
-          <Feed />
+          <Feed app={FEED} />
+          <Feed app={READER} byPosition />
           <Notes />
         </div>
         <div className="column">
           <Controls sample={sample} />
+          <TimeControls />
           <Shade onOpen={openLink} />
         </div>
       </aside>

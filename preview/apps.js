@@ -12,6 +12,7 @@ const app = (packageName, label, colour, path) => ({
 export const SAMPLE_PREFIX = 'sample.';
 
 export const FEED = app('preview.feed', 'Feed', '#2563EB', 'M12 13h16M12 20h16M12 27h10');
+export const READER = app('preview.reader', 'Reader', '#9333EA', 'M13 12h14v16l-7-5-7 5z');
 export const NOTES = app('preview.notes', 'Notes', '#B45309', 'M12 28l2-6 10-10 4 4-10 10z');
 
 export const SAMPLES = {

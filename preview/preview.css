@@ -147,7 +147,7 @@
   }
 
   .feed {
-    height: 400px;
+    height: 240px;
     overflow-y: scroll;
     overscroll-behavior: contain;
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { phone } from './phone.js';
 import { holdsSample, loadSampleMonth } from './sampleMonth.js';
+import { systemState } from './systemState.js';
 
 const CHECK_MS = 2000;
 
@@ -18,11 +18,11 @@ export function useSample() {
 
   async function load() {
     setIsLoading(true);
-    phone.set({ service: 'running' });
+    systemState.set({ service: 'running', isScreenOn: true });
     await loadSampleMonth();
     setIsPresent(await holdsSample());
     setIsLoading(false);
-    phone.returnToApp();
+    systemState.returnToApp();
   }
 
   return { state: isLoading ? 'loading' : isPresent ? 'present' : 'absent', load };

@@ -63,6 +63,10 @@ async function walk(visit, { fill, hasData = true } = {}) {
   await tap('History', 'tab');
   await check('History');
   if (hasData) await checkBehind(/^Today/, 'Today');
+  await tap('Months', 'radio');
+  await check('History');
+  if (hasData) await tap(/in all/);
+  await check('History');
   await tap('Settings');
   await check('Settings');
   await tap('Excluded apps');

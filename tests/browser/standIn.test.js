@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import { audit } from './audit.js';
 import { startPreview } from './support.js';
 
 let preview;
@@ -18,8 +19,8 @@ async function visitAndGrant(options) {
 }
 
 /** Turns the mouse wheel over the feed, in steps that each finish before the next. */
-async function scrollFeed({ page, rest }, pixels, steps) {
-  const feed = rest.getByRole('list', { name: 'Feed' });
+async function scrollFeed({ page, rest }, pixels, steps, name = 'Feed') {
+  const feed = rest.getByRole('list', { name });
   await feed.hover();
   for (let step = 0; step < steps; step += 1) {
     const target = (await feed.evaluate((list) => list.scrollTop)) + pixels;
@@ -168,4 +169,113 @@ test('a sheet closes when the page behind it is clicked', async () => {
 
   await app.getByRole('dialog').waitFor({ state: 'detached' });
   await app.getByRole('heading', { name: 'Settings' }).waitFor();
+});
+
+test('after a check with a bank card, new scrolling is measured by it', async () => {
+  const visit = await visitAndGrant();
+  const { page, app, tap, back } = visit;
+  await scrollFeed(visit, 480, 1);
+  await tap('How it measures');
+  async function dragBy(pixels) {
+    await app.getByTestId('card-bar').hover();
+    const { x, y, width } = await app.getByTestId('card-bar').boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2 + pixels, y + 20, { steps: 4 });
+    await page.mouse.up();
+  }
+
+  await dragBy(-100);
+  await tap('It matches');
+  await app.getByText(/Not saved. No card is that size/).waitFor();
+  // From 204 px, by way of 104, to 255: a pixel is then a fifth shorter than was reported.
+  await dragBy(150);
+  await tap('Longer');
+  await tap('It matches');
+  await app.getByText(/20\.0% shorter/).waitFor();
+  await back();
+
+  // 12.7 cm from before, and 1920 px at 53.98 mm to 255 px, which is 40.6 cm.
+  await scrollFeed(visit, 480, 4);
+  await visit.odometerReads('53 cm');
+  await tap('How it measures');
+  await tap('Reset');
+  await app.getByText('Using the size that your phone reports.').waitFor();
+  assert.deepEqual(visit.faults, []);
+});
+
+test('a night, a morning and an outage can be tried by hand', async () => {
+  const visit = await visitAndGrant();
+  const { app, rest, tap } = visit;
+  const press = (name) => rest.getByRole('button', { name }).click();
+
+  await rest.getByLabel('Screen on and unlocked').uncheck();
+  await scrollFeed(visit, 480, 1);
+  await press('Sleep until morning');
+  await app.getByText(/Up at 7:00/).waitFor();
+  // The first position is the baseline.
+  await scrollFeed(visit, 480, 3, 'Reader');
+  await visit.odometerReads('25 cm');
+  await app.getByText('25 cm all time').waitFor();
+
+  await rest.getByLabel('Stopped by the battery saver').check();
+  for (let skip = 0; skip < 3; skip += 1) await press('Skip 20 minutes');
+  await tap('History', 'tab');
+  await app.getByRole('button', { name: /Today 25 cm Partly tracked/ }).waitFor();
+  assert.deepEqual(visit.faults, []);
+});
+
+test('history is downloaded, and uploaded on another phone', async () => {
+  const old = await visitAndGrant();
+  await scrollFeed(old, 480, 2);
+  await old.tap('Settings');
+  const downloading = old.page.waitForEvent('download');
+  await old.tap('Save to a file');
+  const path = await (await downloading).path();
+
+  const { page, app, tap, back, odometerReads, faults } = await preview.visit();
+  await tap('Not now');
+  await tap('Settings');
+  const choosing = page.waitForEvent('filechooser');
+  await tap('Restore from a file');
+  await (await choosing).setFiles(path);
+  await app.getByText(/It adds 1 day .* and 25 cm/).waitFor();
+  await app.getByRole('button', { name: 'Restore', exact: true }).hover();
+  faults.push(...(await audit(page)));
+  await app.getByRole('button', { name: 'Restore', exact: true }).click();
+  await app.getByText('History restored').waitFor();
+  await back();
+
+  await odometerReads('25 cm');
+  assert.deepEqual([...old.faults, ...faults], []);
+});
+
+test('no double tap confirms anything, or lands on the next screen', async () => {
+  const { page, app, tap } = await preview.visit({ viewport: { width: 360, height: 780 } });
+  async function doubleTap(name, gapMs, position) {
+    await app.getByRole('button', { name }).hover({ position });
+    for (const waitMs of [gapMs, 600]) {
+      await page.mouse.down();
+      await page.mouse.up();
+      await page.waitForTimeout(waitMs);
+    }
+  }
+
+  await doubleTap('Not now', 200);
+  await app.getByRole('tab', { name: 'Today', selected: true }).waitFor();
+  await tap('Settings');
+  for (const gapMs of [150, 300, 450, 600]) {
+    await doubleTap('Delete all data', gapMs, { x: 180, y: 4 });
+    assert.equal(await app.getByText('All data deleted').count(), 0);
+    if (await app.getByRole('dialog').count()) await tap('Keep my data');
+  }
+});
+
+test('the banner stays in view on a page that is scrolled down', async () => {
+  const { app, rest } = await visitAndGrant({ viewport: { width: 1200, height: 640 } });
+  await app.getByRole('button', { name: 'How it measures' }).hover();
+
+  await rest.getByLabel('Stopped by the battery saver').check();
+
+  const banner = await app.getByText('Tracking is on but not running').boundingBox();
+  assert.ok(banner.y > (await app.boundingBox()).y);
 });

@@ -1,28 +1,29 @@
 import { notifier, recorder } from '../services/platform/current';
-import { FEED, NOTES, SAMPLES } from './apps.js';
+import { FEED, NOTES, READER, SAMPLES } from './apps.js';
 
 /** A CSS pixel is 1/96 inch, so the distance shown is the one that moved on this screen. */
-const DISPLAY = { xdpi: 96, ydpi: 96, densityDpi: 96, width: 1280, height: 800 };
+const DISPLAY = { xdpi: 96, ydpi: 96, densityDpi: 96, width: 1280, height: 800, pxPerDp: 1 };
 const STORAGE_KEY = 'preview.phone';
 
 let state = {
   service: 'off',
   notifications: 'granted',
+  isScreenOn: true,
   ...JSON.parse(localStorage.getItem(STORAGE_KEY)),
 };
 const listeners = new Set();
 
 function apply() {
-  recorder.setService(state.service);
+  recorder.setService(state.service, { screenOn: state.isScreenOn });
   notifier.setPermission(state.notifications);
 }
 
 recorder.setDisplay(DISPLAY);
-[FEED, NOTES, ...Object.values(SAMPLES)].forEach((app) => recorder.install(app));
+[FEED, NOTES, READER, ...Object.values(SAMPLES)].forEach((app) => recorder.install(app));
 apply();
 
 /** The switches that Android would keep, remembered across reloads. */
-export const phone = {
+export const systemState = {
   state: () => state,
 
   subscribe(listener) {
@@ -31,6 +32,10 @@ export const phone = {
   },
 
   set(change) {
+    if (change.isScreenOn === !state.isScreenOn) {
+      recorder.record({ type: 'screen', on: change.isScreenOn });
+      if (change.isScreenOn) recorder.record({ type: 'unlock' });
+    }
     state = { ...state, ...change };
     localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
     apply();
