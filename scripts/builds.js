@@ -1,7 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sirv from 'sirv';
 
@@ -19,6 +22,29 @@ export async function exportApp(platform, directory, ...flags) {
   for (const stream of [expo.stdout, expo.stderr]) stream.on('data', (text) => (output += text));
   const [code] = await once(expo, 'close');
   if (code !== 0) throw new Error(`The ${platform} build failed.\n${output}`);
+}
+
+/** A platform's release bundle, as plain JavaScript: its `code` and its source `map`. */
+export async function exportBundle(platform) {
+  const folder = await mkdtemp(join(tmpdir(), 'scroll-bundle-'));
+  try {
+    await exportApp(platform, folder, '--no-bytecode', '--source-maps');
+    const files = await readdir(folder, { recursive: true });
+    const [code, map] = await Promise.all(
+      ['.js', '.js.map'].map((ending) =>
+        readFile(
+          join(
+            folder,
+            files.find((file) => file.includes('index') && file.endsWith(ending)),
+          ),
+          'utf8',
+        ),
+      ),
+    );
+    return { code, map: JSON.parse(map) };
+  } finally {
+    await rm(folder, { recursive: true });
+  }
 }
 
 /** Serves an exported web build on loopback only. Port 0 takes any free one. */

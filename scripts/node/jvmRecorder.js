@@ -1,0 +1,120 @@
+import { spawn } from 'node:child_process';
+import { createInterface } from 'node:readline';
+import { createLocalRecorder } from '../../services/platform/local/recorder.js';
+import { parseRecord } from '../../tracking/records.js';
+import { javaArguments } from './kotlin.js';
+
+const PANEL = ['xdpi', 'ydpi', 'densityDpi', 'width', 'height'];
+
+/**
+ * The real Kotlin core on a JVM, with its files in `folder`, under the control of `clock`. This
+ * file plays only the part of the Kotlin that imports Android: the service, alarms and broadcasts.
+ */
+export function createJvmRecorder(
+  { clock, notifier },
+  folder,
+  { journalLimit = 64 * 1024 * 1024, queueLimit = 16_384 } = {},
+) {
+  const java = spawn('java', javaArguments('PhoneProcess', folder, journalLimit, queueLimit), {
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
+  const answers = createInterface(java.stdout)[Symbol.asyncIterator]();
+  // Apps and the display are Android's, so the stand-in's will do.
+  const local = createLocalRecorder(clock);
+  let last = {};
+  let service = 'off';
+  let exitTs = null;
+  let runTask;
+  let cancels = [];
+  let firedAlarm = null;
+
+  function setTimers() {
+    const { nextJobIn, alarmAt } = last;
+    cancels.forEach((cancel) => cancel());
+    cancels = [clock.at(clock.now() + (nextJobIn ?? Infinity), () => call('wait'))];
+    if (alarmAt === null || alarmAt === firedAlarm) return;
+    cancels.push(
+      clock.at(alarmAt, () => {
+        firedAlarm = alarmAt;
+        return call('check', 'TIMER');
+      }),
+    );
+  }
+
+  async function call(command, ...args) {
+    java.stdin.write(`${[clock.now(), clock.uptime(), command, ...args].join('\t')}\n`);
+    last = JSON.parse((await answers.next()).value);
+    const { result, effects } = last;
+    setTimers();
+    // A task starts on the clock's next step, since the tracker itself may be the caller here.
+    if (effects.includes('task')) clock.at(clock.now(), () => runTask());
+    if (effects.includes('plain')) await notifier.post({ id: 'plain' });
+    return result;
+  }
+
+  async function record(fields) {
+    if (service !== 'running') return;
+    const { ts: _ts, ...entry } = parseRecord(JSON.stringify({ ...fields, ts: 0 }));
+    const display = await local.display();
+    await call('record', ...PANEL.map((name) => display[name]), ...Object.values(entry));
+    if (entry.type === 'stop' || entry.on === false) await call('syncSoon');
+    if (entry.type === 'start') await call('check', 'TIMER');
+    if (entry.on) await call('check', 'SCREEN_ON');
+  }
+
+  async function setService(next, { screenOn = true } = {}) {
+    if (next === 'off') await record({ type: 'stop', reason: 'off' });
+    if (next === 'stalled') {
+      exitTs = last.isRecording ? clock.now() : null;
+      await call('kill');
+    }
+    service = next;
+    await record({ type: 'start', screenOn, bootTs: clock.now() - clock.uptime(), exitTs });
+  }
+
+  return {
+    ...local,
+    status: async () => ({ service, paused: last.paused, exitTs }),
+    flush: () => call('flush'),
+    listJournal: () => call('list'),
+    readJournal: (...args) => call('read', ...args),
+    finishJournalFile: () => call('finish'),
+    dropJournalFiles: (names) => call('drop', ...names),
+    wipeJournal: () => call('wipe'),
+    configure: ({
+      madeAt,
+      summaryAt,
+      recheckAt,
+      scrollTaskAfter,
+      excludedPackages,
+      scrollBudget,
+    }) =>
+      call(
+        'configure',
+        ...[madeAt, summaryAt, recheckAt, scrollTaskAfter, excludedPackages.join(' ')],
+        ...Object.values(scrollBudget ?? {}),
+      ),
+
+    record,
+    setService,
+    onTask(work) {
+      runTask = work;
+    },
+    async changeClock(ts) {
+      clock.set(ts);
+      await call('check', 'CLOCK_DISTURBED');
+    },
+    /** The phone is off until its clock reads `ts`. A power cut loses what was not synced. */
+    async restart(ts, { isPowerCut = false } = {}) {
+      await (isPowerCut ? call('cutPower') : record({ type: 'stop', reason: 'shutdown' }));
+      await call('kill');
+      exitTs = null;
+      clock.boot(ts);
+      await setService('running');
+      await call('check', 'CLOCK_DISTURBED');
+    },
+    alarmAt: () => last.alarmAt,
+    syncs: () => last.syncs,
+    close: () => java.stdin.end(),
+  };
+}
