@@ -22,8 +22,18 @@ function layoutFaults() {
   ];
 }
 
+/** Runs in the page. A chart fades in a frame after it is laid out, and has no contrast until it has. */
+async function animationsEnd() {
+  for (let frame = 0; frame < 5; frame += 1) await new Promise(requestAnimationFrame);
+  const fades = document
+    .getAnimations()
+    .filter(({ effect }) => effect.getTiming().iterations === 1);
+  await Promise.allSettled(fades.map((fade) => fade.finished));
+}
+
 /** What is wrong with the screen now showing, by axe's WCAG A and AA rules and by its layout. */
 export async function audit(page) {
+  await page.evaluate(animationsEnd);
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate(() =>
     window.axe.run({ runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'] }),
