@@ -1,12 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { createRequire } from 'node:module';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import sirv from 'sirv';
+import { inScratchFolder } from './node/scratch.js';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const EXPO = createRequire(import.meta.url).resolve('expo/bin/cli');
@@ -25,27 +25,16 @@ export async function exportApp(platform, directory, ...flags) {
 }
 
 /** A platform's release bundle, as plain JavaScript: its `code` and its source `map`. */
-export async function exportBundle(platform) {
-  const folder = await mkdtemp(join(tmpdir(), 'scroll-bundle-'));
-  try {
+export const exportBundle = (platform) =>
+  inScratchFolder(async (folder) => {
     await exportApp(platform, folder, '--no-bytecode', '--source-maps');
     const files = await readdir(folder, { recursive: true });
-    const [code, map] = await Promise.all(
-      ['.js', '.js.map'].map((ending) =>
-        readFile(
-          join(
-            folder,
-            files.find((file) => file.includes('index') && file.endsWith(ending)),
-          ),
-          'utf8',
-        ),
-      ),
-    );
-    return { code, map: JSON.parse(map) };
-  } finally {
-    await rm(folder, { recursive: true });
-  }
-}
+    const read = (ending) => {
+      const name = files.find((file) => file.includes('index') && file.endsWith(ending));
+      return readFile(join(folder, name), 'utf8');
+    };
+    return { code: await read('.js'), map: JSON.parse(await read('.js.map')) };
+  });
 
 /** Serves an exported web build on loopback only. Port 0 takes any free one. */
 export async function serve(directory, port) {

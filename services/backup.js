@@ -2,6 +2,7 @@ import { backupText, parseBackup } from '../storage/backupFile.js';
 import { addBackupRows, missingDays, readBackupRows } from '../storage/backupRows.js';
 import { portableSettings } from '../storage/settings.js';
 import { dateAt, wallTimeOn } from '../utils/dates.js';
+import { isSameJson } from '../utils/json.js';
 import { totalOf } from '../utils/totals.js';
 import { applySettings } from './settingsChange.js';
 
@@ -19,7 +20,7 @@ function settingsPatch(own, backup) {
   const excluded = new Set([...own.excludedPackages, ...backup.settings.excludedPackages]);
   return Object.fromEntries(
     Object.entries({ ...backup.settings, excludedPackages: [...excluded] }).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(own[name]),
+      ([name, value]) => !isSameJson(value, own[name]),
     ),
   );
 }

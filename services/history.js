@@ -4,6 +4,7 @@ import { nightCoverage, sinceLastRecord } from '../tracking/coverage.js';
 import { lateNightWindow } from '../tracking/nights.js';
 import { USUAL_DAYS, usualDayMm } from '../tracking/trends.js';
 import { dateAt, shiftDate, wallTimeOn } from '../utils/dates.js';
+import { isServiceDown } from '../utils/service.js';
 import { logFailure } from './failures.js';
 
 /** The recorder's status. Its `service` is 'unknown' if it could not be asked. */
@@ -24,7 +25,7 @@ export async function openHistory(db, deps, status) {
   const now = clock.now();
   const wall = wallTimeOn(clock, now);
   const today = dateAt(wall);
-  const isRecording = service !== 'off' && service !== 'stalled' && !paused;
+  const isRecording = !isServiceDown(service) && !paused;
   const { rollup } = await progress.read(db);
   const bootTs = now - clock.uptime();
   const unstored = sinceLastRecord(rollup, lateNight, {
@@ -42,7 +43,6 @@ export async function openHistory(db, deps, status) {
     today,
     isRecording,
     sitting: rollup?.sitting ?? null,
-    openSession: rollup?.sessions?.open ?? null,
     days,
 
     async nights(from, to) {

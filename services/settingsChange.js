@@ -1,4 +1,5 @@
 import { changeSettings } from '../storage/settings.js';
+import { isSameJson } from '../utils/json.js';
 import { provisionalConfig } from './backgroundWork.js';
 import { logFailure } from './failures.js';
 import { isOn, KINDS } from './notifications/kinds.js';
@@ -7,8 +8,7 @@ import { catchUp } from './recording/catchUp.js';
 /** These say how a record is counted, so records that are waiting belong to their old values. */
 const COUNTING = ['lateStart', 'lateEnd', 'calibrations'];
 
-const differ = (before, after, name) =>
-  JSON.stringify(before[name]) !== JSON.stringify(after[name]);
+const differ = (before, after, name) => !isSameJson(before[name], after[name]);
 
 /** Saves `patch` and tells the recorder, or does neither. A change never reaches back. */
 export async function applySettings(deps, patch) {

@@ -1,3 +1,4 @@
+import { isSameJson } from '../utils/json.js';
 import { readObject } from './keyValues.js';
 import { noteLoss } from './loss.js';
 import { readLifetime } from './reports.js';
@@ -13,23 +14,23 @@ export function createLifetimeCopy(keyValues, database) {
   let saved;
   const read = () => readObject(keyValues, KEY);
 
-  const rebuild = (isWanted) =>
+  const rebuild = ({ onlyIfLost }) =>
     database.run(async (db) => {
       if (saved === undefined) saved = await read();
       const lifetime = await readLifetime(db);
       const next = lifetime.firstTrackedDate === null ? null : lifetime;
       const lostMm = (saved?.allTimeMm ?? 0) - lifetime.allTimeMm;
       if (lostMm > 0) await noteLoss(keyValues, { lostMm });
-      else if (!isWanted || JSON.stringify(next) === JSON.stringify(saved)) return;
+      else if (onlyIfLost || isSameJson(next, saved)) return;
       await (next ? keyValues.setItem(KEY, JSON.stringify(next)) : keyValues.removeItem(KEY));
       saved = next;
     });
 
   return {
     read,
-    refresh: () => rebuild(true),
+    refresh: () => rebuild({ onlyIfLost: false }),
     /** Notes a loss before new scrolling can make up for it. */
-    checkForLoss: () => rebuild(false),
+    checkForLoss: () => rebuild({ onlyIfLost: true }),
     /** For a fall that the user asked for. */
     clear() {
       saved = null;

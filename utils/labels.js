@@ -1,4 +1,5 @@
 import { formatDate, shiftDate } from './dates.js';
+import { isServiceDown } from './service.js';
 
 export function dayLabel(date, today) {
   if (date === today) return 'Today';
@@ -50,6 +51,6 @@ export const UNMEASURED = 'Some apps cannot be measured, such as YouTube and its
 
 /** What to do about a screen with nothing on it. Scrolling is no help while tracking is off. */
 export const nextStep = ({ service }) =>
-  service === 'off' || service === 'stalled'
+  isServiceDown(service)
     ? 'Nothing counts until tracking is running.'
     : 'Scroll somewhere and come back.';

@@ -4,13 +4,14 @@ import { Sheet } from '../../components/layout/Sheet.jsx';
 import { AppText } from '../../components/ui/AppText.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { ConfirmButton } from '../../components/ui/ConfirmButton.jsx';
+import { useCloseSheet } from '../../hooks/useCloseSheet.js';
 import { useDeleteAllData } from '../../hooks/useDeleteAllData.js';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
 
-export function DeleteDataSheet({ navigation }) {
+export function DeleteDataSheet() {
   const deletion = useDeleteAllData();
   const style = usePageStyle();
-  const close = () => navigation.isFocused() && navigation.goBack();
+  const close = useCloseSheet();
   return (
     <Sheet label="Delete all data" ground="danger">
       <BottomSheetScrollView>

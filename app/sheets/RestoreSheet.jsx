@@ -5,6 +5,7 @@ import { AppText } from '../../components/ui/AppText.jsx';
 import { Button } from '../../components/ui/Button.jsx';
 import { ConfirmButton } from '../../components/ui/ConfirmButton.jsx';
 import { useRestore } from '../../hooks/useBackup.js';
+import { useCloseSheet } from '../../hooks/useCloseSheet.js';
 import { useFormats } from '../../hooks/useFormats.js';
 import { usePageStyle } from '../../hooks/usePageStyle.js';
 import { formatDate } from '../../utils/dates.js';
@@ -20,11 +21,11 @@ function describe({ dates, distanceMm, patch }, formats) {
   return changesSettings ? `${days} Your settings become those in the file.` : days;
 }
 
-export function RestoreSheet({ navigation }) {
+export function RestoreSheet() {
   const { plan, restoring } = useRestore();
   const formats = useFormats();
   const style = usePageStyle();
-  const close = () => navigation.isFocused() && navigation.goBack();
+  const close = useCloseSheet();
   const changesAnything = plan.dates.length + Object.keys(plan.patch).length > 0;
   return (
     <Sheet label="Restore">

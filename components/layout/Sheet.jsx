@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetBackdrop } from '@gorhom/bottom-sheet';
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseSheet } from '../../hooks/useCloseSheet.js';
 import { useMotion } from '../../hooks/useMotion.js';
 import { usePalette } from '../../hooks/usePalette.js';
 
@@ -22,7 +22,7 @@ function Background({ style }) {
 
 /** A bottom sheet that is a route of its own, so that Android's back button closes it. */
 export function Sheet({ label, ground = 'card', children, ...sheet }) {
-  const navigation = useNavigation();
+  const close = useCloseSheet();
   const palette = usePalette();
   const motion = useMotion();
   const { top } = useSafeAreaInsets();
@@ -35,7 +35,7 @@ export function Sheet({ label, ground = 'card', children, ...sheet }) {
         enablePanDownToClose
         overrideReduceMotion={motion.mode}
         topInset={top}
-        onClose={() => navigation.isFocused() && navigation.goBack()}
+        onClose={close}
         backdropComponent={Backdrop}
         backgroundComponent={Background}
         backgroundStyle={{

@@ -1,11 +1,10 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { catchUp } from '../../services/recording/catchUp.js';
 import { createScrollSource } from '../../services/recording/scrollSource.js';
 import { createDatabase } from '../../storage/database.js';
 import { progress } from '../../storage/progress.js';
 import { readDailyAppTotals, readLifetime, readStoredDays } from '../../storage/reports.js';
+import { inScratchFolder } from './scratch.js';
 import { nodeStorage } from './storage.js';
 import { createTraceRecorder } from './traceRecorder.js';
 
@@ -46,13 +45,12 @@ async function replayInto(database, path, settings, batch) {
 }
 
 /** Runs a trace through the app's catch-up into a temporary database, and returns the totals. */
-export async function replayTrace(path, settings, batch) {
-  const folder = mkdtempSync(join(tmpdir(), 'scroll-replay-'));
-  const database = createDatabase(nodeStorage(join(folder, 'replay.db')));
-  try {
-    return await replayInto(database, path, settings, batch);
-  } finally {
-    await database.close();
-    rmSync(folder, { recursive: true });
-  }
-}
+export const replayTrace = (path, settings, batch) =>
+  inScratchFolder(async (folder) => {
+    const database = createDatabase(nodeStorage(join(folder, 'replay.db')));
+    try {
+      return await replayInto(database, path, settings, batch);
+    } finally {
+      await database.close();
+    }
+  });

@@ -1,3 +1,4 @@
+import { isSameJson } from '../../utils/json.js';
 import { KINDS } from './kinds.js';
 
 /** Shows the system's prompt if `patch` turns a notification on. */
@@ -20,6 +21,6 @@ export async function followPermission({ notifier, settingsStore }) {
   next.notificationsRefused =
     next.blockedNotifications.length > 0 ||
     (settings.notificationsRefused && (await notifier.permission()) !== 'granted');
-  if (JSON.stringify(next) !== JSON.stringify(settings)) await settingsStore.write(next);
+  if (!isSameJson(next, settings)) await settingsStore.write(next);
   return next;
 }

@@ -1,3 +1,4 @@
+import { jsonCopy } from '../../utils/json.js';
 import { isAutoSlide } from './carousel.js';
 import { isEcho } from './duplicates.js';
 import { clipName, forgetViews, recallApp, withDefaults } from './memory.js';
@@ -24,12 +25,10 @@ const STATE_VERSION = 1;
 const ROOM_MS = 500;
 const ROOM_SCREENS = 0.1;
 
-const copy = (value) => JSON.parse(JSON.stringify(value));
-
 function openState(saved) {
   const fresh = { version: STATE_VERSION, display: saved?.display ?? null, isDark: false };
   if (saved?.version !== STATE_VERSION) return { ...fresh, apps: [] };
-  const state = { ...fresh, ...copy(saved) };
+  const state = { ...fresh, ...jsonCopy(saved) };
   return { ...state, apps: state.apps.map(withDefaults) };
 }
 
@@ -120,5 +119,5 @@ export function createMeter(saved, calibrations = []) {
     return record;
   }
 
-  return { take, setDisplay, measure, save: () => copy(state) };
+  return { take, setDisplay, measure, save: () => jsonCopy(state) };
 }

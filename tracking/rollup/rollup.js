@@ -1,4 +1,5 @@
 import { dayAt, isClockSet, wallTime } from '../../utils/dates.js';
+import { jsonCopy } from '../../utils/json.js';
 import { lateNightWindow } from '../nights.js';
 import { comesBack, hasHeld, LEAP_MS, refiled, shiftedStart } from './leaps.js';
 import { createLedger } from './ledger.js';
@@ -7,8 +8,6 @@ import { followSessions } from './sessions.js';
 import { extendSitting } from './sitting.js';
 import { BURST_GAP_MS, followSpans } from './spans.js';
 import { followWake } from './wake.js';
-
-const copy = (value) => JSON.parse(JSON.stringify(value));
 
 /**
  * Turns one batch of measured events into rows and additions to the totals. `saved` is the `state`
@@ -48,7 +47,7 @@ export function createRollup(saved = {}, settings) {
 
   function beginLeap(ts) {
     interrupt();
-    const before = copy({ outages: outages.state, wake: wake.state });
+    const before = jsonCopy({ outages: outages.state, wake: wake.state });
     leap = { toTs: ts, isUnset: !isClockSet(ts), before, start: null, entries: [] };
     beforeLeap = ledger.entries();
   }
